@@ -1,0 +1,31 @@
+import type { Pixels, Size } from '../../pattern/geometry';
+
+/** Below this alpha a pixel counts as transparent. */
+export const HALF_ALPHA = 128;
+
+/** A picture with one integer per pixel: red in the lowest byte, then green, blue and alpha. */
+export interface Bitmap extends Size {
+  words: Int32Array;
+}
+
+export function blankBitmap(width: number, height: number): Bitmap {
+  return { width, height, words: new Int32Array(width * height) };
+}
+
+/** Shares the bytes where their offset allows it. Every supported device is little-endian. */
+export function toBitmap({ width, height, data }: Pixels): Bitmap {
+  const aligned = data.byteOffset % 4 === 0 ? data : new Uint8Array(data);
+  return { width, height, words: new Int32Array(aligned.buffer, aligned.byteOffset, width * height) };
+}
+
+export function toPixels({ width, height, words }: Bitmap): Pixels {
+  return { width, height, data: new Uint8Array(words.buffer, words.byteOffset, words.byteLength) };
+}
+
+/** An exact half rounds up even when floating-point sums leave it a hair short. */
+const ROUNDING = 0.5 + 1e-7;
+
+/** Rounds channels that lie between 0 and 255. */
+export function packWord(r: number, g: number, b: number, alpha: number): number {
+  return (r + ROUNDING) | ((g + ROUNDING) << 8) | ((b + ROUNDING) << 16) | ((alpha + ROUNDING) << 24);
+}

@@ -1,0 +1,108 @@
+import { stage, type Work } from '../../pattern/work';
+import { blankBitmap, packWord, type Bitmap } from './bitmap';
+import { inSteps } from './in-steps';
+import type { View } from './view';
+
+/** The pixels that a cell covers along one axis. All but the first and last are covered in full. */
+interface Span {
+  cell: number;
+  first: number;
+  last: number;
+  firstShare: number;
+  /** Zero where the last pixel is the first. */
+  lastShare: number;
+}
+
+/** Red, green and blue, each weighted by alpha, and then alpha. */
+const SUMS_PER_CELL = 4;
+
+/** The most pixels whose red and blue can be summed side by side in one signed integer. */
+const MAX_PACKED_RUN = 128;
+
+function spansAlong(start: number, length: number, cells: number, extent: number): Span[] {
+  const spans: Span[] = [];
+  for (let cell = 0; cell < cells; cell++) {
+    const from = Math.max(0, start + (cell * length) / cells);
+    const to = Math.min(extent, start + ((cell + 1) * length) / cells);
+    if (to <= from) continue;
+    const first = Math.floor(from);
+    const last = Math.ceil(to) - 1;
+    const firstShare = Math.min(to, first + 1) - from;
+    spans.push({ cell, first, last, firstShare, lastShare: last > first ? to - last : 0 });
+  }
+  return spans;
+}
+
+function addSpan(words: Int32Array, rowStart: number, span: Span, weight: number, sums: Float64Array): void {
+  const end = rowStart + span.last;
+  const first = words[rowStart + span.first];
+  const last = words[end];
+  const firstAlpha = (first >>> 24) * span.firstShare;
+  const lastAlpha = (last >>> 24) * span.lastShare;
+  let r = (first & 255) * firstAlpha + (last & 255) * lastAlpha;
+  let g = ((first >> 8) & 255) * firstAlpha + ((last >> 8) & 255) * lastAlpha;
+  let b = ((first >> 16) & 255) * firstAlpha + ((last >> 16) & 255) * lastAlpha;
+  let alpha = firstAlpha + lastAlpha;
+  for (let at = rowStart + span.first + 1; at < end;) {
+    const stop = end - at > MAX_PACKED_RUN ? at + MAX_PACKED_RUN : end;
+    let opaque = stop - at;
+    let redBlue = 0;
+    let green = 0;
+    for (; at < stop; at++) {
+      const word = words[at];
+      const own = word >>> 24;
+      if (own === 255) {
+        redBlue += word & 0xff00ff;
+        green += word & 0xff00;
+        continue;
+      }
+      opaque--;
+      if (own === 0) continue;
+      r += (word & 255) * own;
+      g += ((word >> 8) & 255) * own;
+      b += ((word >> 16) & 255) * own;
+      alpha += own;
+    }
+    r += (redBlue & 0xffff) * 255;
+    g += (green >> 8) * 255;
+    b += (redBlue >> 16) * 255;
+    alpha += opaque * 255;
+  }
+  const to = span.cell * SUMS_PER_CELL;
+  sums[to] += r * weight;
+  sums[to + 1] += g * weight;
+  sums[to + 2] += b * weight;
+  sums[to + 3] += alpha * weight;
+}
+
+function shareOf(pixel: number, span: Span): number {
+  if (pixel === span.first) return span.firstShare;
+  return pixel === span.last ? span.lastShare : 1;
+}
+
+/** One pixel per cell. Colour is weighted by covered area and by alpha; alpha is the share that is covered. */
+export function* boxAverage({ bitmap, frame, extent }: View): Work<Bitmap> {
+  const { columns, rows } = frame;
+  const averaged = blankBitmap(columns, rows);
+  const across = spansAlong(frame.x, frame.width, columns, extent.width);
+  const cellArea = (frame.width / columns) * (frame.height / rows);
+  const lineCost = Math.min(frame.width, bitmap.width) + 8 * columns;
+  const sums = new Float64Array(columns * SUMS_PER_CELL);
+  for (const down of spansAlong(frame.y, frame.height, rows, extent.height)) {
+    sums.fill(0);
+    const adding = inSteps(down.last - down.first + 1, lineCost, (line) => {
+      const y = down.first + line;
+      const weight = shareOf(y, down);
+      for (let i = 0; i < across.length; i++)
+        addSpan(bitmap.words, y * bitmap.width, across[i], weight, sums);
+    });
+    yield* stage(down.cell / rows, (down.cell + 1) / rows, adding);
+    for (let x = 0, at = 0; x < columns; x++, at += SUMS_PER_CELL) {
+      const alpha = sums[at + 3];
+      if (alpha / cellArea < 0.5) continue;
+      const word = packWord(sums[at] / alpha, sums[at + 1] / alpha, sums[at + 2] / alpha, alpha / cellArea);
+      averaged.words[down.cell * columns + x] = word;
+    }
+  }
+  return averaged;
+}
