@@ -1,0 +1,79 @@
+import { VARIANTS } from '../../../pattern/crafts';
+import { Refusal } from '../../../pattern/refusal';
+import type { RawColor, RawPalette } from '../raw-palette';
+import { asHex, holdsColor } from './color-cells';
+import { findColumns } from './find-columns';
+import { headedColumns, namesThread, type Columns } from './headings';
+import { splitRows, type Row } from './split-rows';
+
+const NO_COLORS =
+  'No colours were found in this file. Give each colour a line such as "P01,White,#F1F1F1", ' +
+  'or use a palette/1 JSON, GIMP .gpl, Lospec .hex or JASC .pal file.';
+
+/** A comment, or a spreadsheet's total. */
+const REMARK = /^(#(\s|#|$)|\/\/|(grand )?total\b|sum$)/i;
+
+function cellAt({ cells }: Row, column: number | undefined): string {
+  return column === undefined ? '' : (cells[column] ?? '');
+}
+
+function rowsBeforeColors(rows: readonly Row[]): Row[] {
+  const first = rows.findIndex((row) => holdsColor(row.cells));
+  return rows.slice(0, first < 0 ? rows.length : first);
+}
+
+/** The row above the colours that names the most fields. */
+function findHeader(rows: readonly Row[]): Row | undefined {
+  const candidates = rowsBeforeColors(rows);
+  const scores = candidates.map((row) => Object.keys(headedColumns(row.cells)).length);
+  return candidates[scores.lastIndexOf(Math.max(1, ...scores))];
+}
+
+function shapeOf(code: string): string {
+  return code.replace(/[A-Z]/g, 'A').replace(/[a-z]/g, 'a').replace(/\d+/g, '9');
+}
+
+/** With no header, a faulty first colour must not pass for a title and be dropped unnoticed. */
+function withoutTitles(rows: readonly Row[], columns: Columns): Row[] {
+  const leading = rowsBeforeColors(rows);
+  const rest = rows.slice(leading.length);
+  const codeShapes = new Set(rest.map((row) => shapeOf(cellAt(row, columns.code))).filter(Boolean));
+  const isFaultyColor = (row: Row): boolean =>
+    /^(#\w+|\S*\d\S*|(\w)\2+)$/.test(cellAt(row, columns.red ?? columns.hex).slice(0, 20)) ||
+    (row.cells.length > 1 && codeShapes.has(shapeOf(cellAt(row, columns.code))));
+  return [...leading.filter(isFaultyColor), ...rest];
+}
+
+function colorIn(row: Row, columns: Columns): RawColor {
+  const fields: RawColor['fields'] = Object.fromEntries(
+    Object.entries(columns).flatMap(([field, column]) =>
+      column === undefined ? [] : [[field, cellAt(row, column)]],
+    ),
+  );
+  fields.hex &&= asHex(fields.hex);
+  // Tables fill every cell, also where a colour has no second name or face.
+  if (fields.topHex === fields.hex) delete fields.topHex;
+  if (fields.alias === fields.name) delete fields.alias;
+  const parts = VARIANTS.filter((variant) => variant in columns);
+  const variants = parts.length > 0 ? parts.filter((part) => cellAt(row, columns[part]) !== '') : undefined;
+  return { place: `Line ${row.line}`, fields, variants };
+}
+
+/** Delimited text. A Lospec `.hex` file is a table of one column. */
+export function readTable(text: string): RawPalette {
+  const rows = splitRows(text);
+  const header = findHeader(rows);
+  const headings = header?.cells ?? [];
+  const isRemark = ({ cells }: Row): boolean => REMARK.test(cells.find(Boolean) ?? '') && !holdsColor(cells);
+  const body = rows.filter(
+    (row) => row.line > (header?.line ?? 0) && row.cells.join() !== headings.join() && !isRemark(row),
+  );
+  const colorRows = body.filter((row) => holdsColor(row.cells));
+  const columns = findColumns(colorRows, headedColumns(headings));
+  if (columns === null) throw new Refusal(NO_COLORS);
+  return {
+    craft: namesThread(headings) ? 'cross-stitch' : undefined,
+    colors: (header ? body : withoutTitles(body, columns)).map((row) => colorIn(row, columns)),
+    faults: [],
+  };
+}
