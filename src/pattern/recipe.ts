@@ -26,11 +26,8 @@ export function withOptions(recipe: Recipe, change: Partial<ConversionOptions>):
   const { subject } = recipe.framing;
   const wantedRows = wanted.rowsAuto ? Math.round((columns * subject.height) / subject.width) : wanted.rows;
   const rows = clamp(wantedRows, ROWS);
-  const before = recipe.options;
-  const keepsTypedShape =
-    !before.rowsAuto && !wanted.rowsAuto && columns === before.columns && rows === before.rows;
   const aspect = wanted.rowsAuto && rows === wantedRows ? aspectOf(subject) : columns / rows;
-  const crop = keepsTypedShape ? recipe.framing.crop : reshapedCrop(recipe.framing, aspect);
+  const crop = reshapedCrop(recipe.framing, aspect);
   return { ...recipe, framing: { ...recipe.framing, crop }, options: { ...wanted, columns, rows } };
 }
 

@@ -1,0 +1,67 @@
+import type { Cells } from '../cells';
+import type { Rgb } from '../color';
+import type { Point } from '../geometry';
+import type { Handiwork } from '../template';
+import { connectPieces } from './loose-pieces';
+import { addOutline } from './outline';
+import { paint, repaint } from './paint';
+import { removeColor } from './recolor';
+import { flatten, pointAt, regionFrom } from './regions';
+
+export type Edit =
+  | { kind: 'paint'; points: Point[]; color: number }
+  | { kind: 'fill'; at: Point; color: number }
+  | { kind: 'replace'; color: number; replacement: number }
+  | { kind: 'remove'; color: number }
+  | { kind: 'outline'; color: number }
+  | { kind: 'mirror' }
+  | { kind: 'connect' };
+
+function fill(cells: Cells, { x, y }: Point, color: number): Cells {
+  const grid = flatten(cells);
+  const region = regionFrom(grid, y * grid.columns + x, (value) => value === cells[y][x]);
+  return paint(
+    cells,
+    region.map((place) => pointAt(grid, place)),
+    color,
+  );
+}
+
+/** A changed cell has to be made again, so it loses its tick. */
+function withCells(before: Handiwork, cells: Cells): Handiwork {
+  const changed: Point[] = [];
+  cells.forEach((row, y) => {
+    if (row === before.cells[y]) return;
+    row.forEach((cell, x) => {
+      if (before.done[y][x] && cell !== before.cells[y][x]) changed.push({ x, y });
+    });
+  });
+  return { cells, done: paint(before.done, changed, 0) };
+}
+
+/** The result's `cells` is the very same array when the edit changes nothing. */
+export function applyEdit(before: Handiwork, colors: readonly Rgb[], edit: Edit): Handiwork {
+  const { cells } = before;
+  switch (edit.kind) {
+    case 'paint':
+      return withCells(before, paint(cells, edit.points, edit.color));
+    case 'fill':
+      return withCells(before, fill(cells, edit.at, edit.color));
+    case 'replace':
+      return withCells(
+        before,
+        repaint(cells, (cell) => (cell === edit.color ? edit.replacement : cell)),
+      );
+    case 'remove':
+      return withCells(before, removeColor(cells, colors, edit.color));
+    case 'mirror':
+      return withCells(
+        before,
+        repaint(cells, (_, x, y) => cells[y][cells[y].length - 1 - x]),
+      );
+    case 'connect':
+      return withCells(before, connectPieces(cells));
+    case 'outline':
+      return addOutline(before, edit.color);
+  }
+}

@@ -1,0 +1,95 @@
+import { aspectOf, fillWidth, fitWidth, limitZoomFactor, withAspect, withinReach } from './framing';
+import { boundsOf, centerOf, rectAround, type Point, type Rect } from './geometry';
+import { orientRect, orientSize, UPRIGHT, type Orientation } from './orientation';
+import { UNADJUSTED, type PictureFacts } from './picture';
+import { cellPerSpritePixel, spritePixelSize, withOptions, type Recipe } from './recipe';
+
+export function withCrop(recipe: Recipe, crop: Rect): Recipe {
+  return { ...recipe, framing: { ...recipe.framing, crop: withinReach(crop, recipe.framing.subject) } };
+}
+
+export function zoomed(recipe: Recipe, factor: number): Recipe {
+  const { crop } = recipe.framing;
+  const allowed = limitZoomFactor(recipe.framing, factor);
+  if (Math.abs(allowed - 1) < 1e-9) return recipe;
+  return withCrop(
+    recipe,
+    rectAround(centerOf(crop), { width: crop.width / allowed, height: crop.height / allowed }),
+  );
+}
+
+/** Moves the picture by a share of the frame's size. */
+export function nudged(recipe: Recipe, by: Point): Recipe {
+  const { crop } = recipe.framing;
+  return withCrop(recipe, { ...crop, x: crop.x - by.x * crop.width, y: crop.y - by.y * crop.height });
+}
+
+function centered(recipe: Recipe, widthFor: typeof fitWidth): Recipe {
+  const { subject, crop } = recipe.framing;
+  const aspect = aspectOf(crop);
+  const sameShape = Math.abs(aspect / aspectOf(subject) - 1) < 1e-9;
+  return withCrop(
+    recipe,
+    sameShape ? subject : rectAround(centerOf(subject), withAspect(widthFor(subject, aspect), aspect)),
+  );
+}
+
+export function fitted(recipe: Recipe): Recipe {
+  return centered(recipe, fitWidth);
+}
+
+export function filled(recipe: Recipe): Recipe {
+  return centered(recipe, fillWidth);
+}
+
+export function isCellPerPixel({ framing, options }: Recipe, facts: PictureFacts): boolean {
+  const pixelsAcross = framing.crop.width / spritePixelSize(facts.grid, framing).width;
+  return facts.kind === 'pixel-art' && Math.abs(pixelsAcross - options.columns) < 0.01;
+}
+
+/** Frames all of `subject`. A sprite at one cell per pixel stays so. */
+export function framedOn(recipe: Recipe, facts: PictureFacts, subject: Rect): Recipe {
+  if (isCellPerPixel(recipe, facts)) return cellPerSpritePixel(recipe, facts.grid, subject);
+  const { framing, options } = recipe;
+  if (!options.rowsAuto) return fitted({ ...recipe, framing: { ...framing, subject } });
+  return withOptions({ ...recipe, framing: { ...framing, subject, crop: subject } }, {});
+}
+
+/** The picture as it was loaded, with the options as they are now. */
+export function withPictureReset(recipe: Recipe, facts: PictureFacts): Recipe {
+  const upright = {
+    ...recipe,
+    adjustments: UNADJUSTED,
+    framing: { ...recipe.framing, orientation: UPRIGHT },
+  };
+  if (!isCellPerPixel(recipe, facts)) return framedOn(upright, facts, boundsOf(facts));
+  const { x, y, width, height } = facts.grid;
+  return cellPerSpritePixel(upright, facts.grid, { x, y, width, height });
+}
+
+function reoriented(
+  recipe: Recipe,
+  facts: PictureFacts,
+  move: Orientation,
+  orientation: Orientation,
+): Recipe {
+  const { subject, crop, orientation: before } = recipe.framing;
+  const moved = (rect: Rect): Rect => orientRect(rect, orientSize(facts, before), move);
+  return { ...recipe, framing: { orientation, subject: moved(subject), crop: moved(crop) } };
+}
+
+export function mirrored(recipe: Recipe, facts: PictureFacts): Recipe {
+  const before = recipe.framing.orientation;
+  const after = { mirrored: !before.mirrored, quarterTurns: (4 - before.quarterTurns) % 4 };
+  return reoriented(recipe, facts, { ...UPRIGHT, mirrored: true }, after);
+}
+
+/** A quarter turn clockwise. */
+export function rotated(recipe: Recipe, facts: PictureFacts): Recipe {
+  const before = recipe.framing.orientation;
+  const after = { ...before, quarterTurns: (before.quarterTurns + 1) % 4 };
+  const turned = reoriented(recipe, facts, { ...UPRIGHT, quarterTurns: 1 }, after);
+  return isCellPerPixel(recipe, facts)
+    ? cellPerSpritePixel(turned, facts.grid, turned.framing.subject)
+    : withOptions(turned, {});
+}
