@@ -4,7 +4,7 @@ import { delimiter, join } from 'node:path';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
 
 export function findChromium(): string {
-  const onPath = (process.env.PATH ?? '')
+  const onPath = String(process.env.PATH)
     .split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)));
   const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import type { Device } from '../device';
+import { phoneDocuments } from './documents';
+import { phoneDrawing } from './drawing';
+import { phoneFileStore } from './file-store';
+import { phonePictures } from './pictures';
+
+const AWAKE_TAG = 'building';
+
+export const phoneDevice: Device = {
+  pictures: phonePictures,
+  files: phoneFileStore({ Directory, File, Paths }),
+  preferences: AsyncStorage,
+  documents: phoneDocuments,
+  drawing: phoneDrawing,
+  region: getLocales()[0].regionCode,
+  // `setImmediate` is a microtask here, and would let no touch through.
+  pause: () => new Promise((resolve) => setTimeout(resolve, 0)),
+  keepAwake() {
+    // Android rejects both calls while it has no activity, when there is no screen to keep awake either.
+    activateKeepAwakeAsync(AWAKE_TAG).catch(() => undefined);
+    return () => void deactivateKeepAwake(AWAKE_TAG).catch(() => undefined);
+  },
+};
