@@ -67,7 +67,11 @@ function keptSymbols({ colors, symbols }: Pick<Pattern, 'colors' | 'symbols'>): 
   });
 }
 
-function symbolsFor(pattern: Pick<Pattern, 'colors' | 'symbols'>, chart: readonly ColorCount[]): string[] {
+/** A symbol for each colour in use, by colour index. Those that the pattern already has are kept. */
+export function assignSymbols(
+  pattern: Pick<Pattern, 'cells' | 'colors' | 'symbols'>,
+  chart: readonly ColorCount[] = chartOf(pattern),
+): string[] {
   const symbols = keptSymbols(pattern);
   const missing = chart.filter(({ index }) => symbols[index] === '');
   if (missing.length === 0) return symbols;
@@ -83,14 +87,9 @@ function symbolsFor(pattern: Pick<Pattern, 'colors' | 'symbols'>, chart: readonl
   return symbols;
 }
 
-/** A symbol for each colour in use, by colour index. Those that the pattern already has are kept. */
-export function assignSymbols(pattern: Pick<Pattern, 'cells' | 'colors' | 'symbols'>): string[] {
-  return symbolsFor(pattern, chartOf(pattern));
-}
-
 /** What a cell shows, by colour index: its code where every code in use fits, and otherwise its symbol. */
 export function cellLabels(pattern: Pattern, chart: readonly ColorCount[] = chartOf(pattern)): string[] {
   const codesFit = chart.every(({ color }) => FITS_IN_CELL.test(color.code));
-  if (!codesFit || craftOf(pattern.material).alwaysSymbols) return symbolsFor(pattern, chart);
+  if (!codesFit || craftOf(pattern.material).alwaysSymbols) return assignSymbols(pattern, chart);
   return pattern.colors.map(({ code }) => (FITS_IN_CELL.test(code) ? code : ''));
 }

@@ -1,0 +1,66 @@
+import { areaOf } from '../../pattern/cells';
+import { centerOf, contains, type Point, type Rect, type Size } from '../../pattern/geometry';
+import type { Grid, Steps } from '../../pattern/page';
+import type { Job, PageMap } from '../job';
+import { BLACK, DARK_GREY, GREY, HAIRLINE, MARGIN, WHITE } from '../paper';
+import { bottomOf, cornersOf, lineFrom, outlineOf, pitchToFit, placeOf, rightOf } from '../shapes';
+import type { Sheet } from '../sheet';
+import { drawFlat } from './picture';
+
+export const LOCATOR: Size = { width: 72, height: 42 };
+
+const MAP_FADE = 0.68;
+const NUMBER_SIZE = { min: 3.5, max: 11 };
+/** How much of its part a page number may fill. */
+const NUMBER_SHARE = 0.75;
+
+/** The lines that cut the pattern into its parts. */
+function drawCuts(sheet: Sheet, whole: Rect, map: PageMap, grid: Grid, color = GREY): void {
+  const parts = Array.from(map.keys());
+  const place = placeOf(grid, whole);
+  const columns = new Set([0, whole.width, ...parts.map(({ x }) => x), ...parts.map(rightOf)]);
+  const rows = new Set([0, whole.height, ...parts.map(({ y }) => y), ...parts.map(bottomOf)]);
+  const cuts = [
+    ...Array.from(columns, (x) => lineFrom(place.x + x * grid.pitch, place.y, 0, place.height)),
+    ...Array.from(rows, (y) => lineFrom(place.x, place.y + y * grid.pitch, place.width, 0)),
+  ];
+  sheet.lines(cuts, { ...HAIRLINE, color });
+}
+
+/** The pattern, faded, with the number of each part's page. */
+export function* drawPageMap(sheet: Sheet, { pattern }: Job, map: PageMap, grid: Grid): Steps {
+  yield* drawFlat(sheet, pattern, grid, WHITE, MAP_FADE);
+  drawCuts(sheet, areaOf(pattern.cells), map, grid, DARK_GREY);
+  for (const [part, page] of map) {
+    const place = placeOf(grid, part);
+    const fitting = NUMBER_SHARE * pitchToFit({ width: sheet.textWidth(String(page)), height: 1 }, place);
+    const size = Math.min(NUMBER_SIZE.max, fitting);
+    if (size >= NUMBER_SIZE.min)
+      sheet.write(String(page), centerOf(place), { size, color: BLACK, align: 'center' });
+    yield;
+  }
+}
+
+/** A small plan of the whole in the top right corner, with this page's part filled in. */
+export function drawLocator(sheet: Sheet, { pattern, body }: Job, map: PageMap, area: Rect): void {
+  const whole = areaOf(pattern.cells);
+  const pitch = pitchToFit(whole, LOCATOR);
+  const grid = { x: rightOf(body) - whole.width * pitch, y: MARGIN, pitch };
+  drawCuts(sheet, whole, map, grid);
+  sheet.polygon(cornersOf(placeOf(grid, area)), BLACK);
+}
+
+/** For example ["→ page 3", "↓ page 5"]. */
+export function describeNeighbours(map: PageMap, area: Rect): string[] {
+  const sides: [arrow: string, cell: Point][] = [
+    ['←', { x: area.x - 1, y: area.y }],
+    ['↑', { x: area.x, y: area.y - 1 }],
+    ['→', { x: rightOf(area), y: area.y }],
+    ['↓', { x: area.x, y: bottomOf(area) }],
+  ];
+  const parts = Array.from(map.keys());
+  return sides.flatMap(([arrow, cell]) => {
+    const neighbour = parts.find((part) => contains(part, cell));
+    return neighbour ? `${arrow} page ${map.get(neighbour)}` : [];
+  });
+}
