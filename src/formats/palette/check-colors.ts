@@ -3,6 +3,7 @@ import { fromHex, type Rgb } from '../../pattern/color';
 import { isCurrentSolid, type PaletteColor } from '../../pattern/palette';
 import { COLOR_RULES, unusedCodeRule } from '../../pattern/palette-rules';
 import { quoted } from '../text';
+import { without } from '../without';
 import { CHANNEL_RULE, OPTIONAL_FIELDS } from './field-rules';
 import { CHANNELS, type RawColor, type RawPalette } from './raw-palette';
 
@@ -26,10 +27,6 @@ const FROM_CHANNELS = v.pipe(
 /** Channels win over hex, because spreadsheets turn hex such as 883E43 into numbers. */
 function usesChannels({ fields }: RawColor): boolean {
   return CHANNELS.some((channel) => (fields.hex ? fields[channel] : channel in fields));
-}
-
-function without<Fields extends object>(unwanted: unknown, fields: Fields): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== unwanted)) as Fields;
 }
 
 function colorFrom(code: string, rgb: Rgb, fields: v.InferOutput<typeof OPTIONAL_FIELDS>): PaletteColor {
