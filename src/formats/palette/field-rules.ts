@@ -4,8 +4,8 @@ import { VARIANTS } from '../../pattern/crafts';
 import type { Finish } from '../../pattern/palette';
 import { COLOR_RULES } from '../../pattern/palette-rules';
 
-const YES = /^(true|t|yes|y|1|on|x|✓|✔|ja|wahr|oui|vrai|s[ií]|verdadero)$/i;
-const NO = /^(false|f|no|n|0|off|-|nein|falsch|non|faux|falso)$/i;
+export const YES = /^(true|t|yes|y|1|on|x|✓|✔|ja|wahr|oui|vrai|s[ií]|verdadero)$/i;
+export const NO = /^(false|f|no|n|0|off|-|nein|falsch|non|faux|falso)$/i;
 
 /** The first that matches wins, so "clear glitter" is glitter. */
 const FINISH_WORDS: [Finish, RegExp][] = [

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { CRAFT_IDS } from '../../pattern/crafts';
+import { CRAFT_IDS, VARIANTS } from '../../pattern/crafts';
 import { Refusal } from '../../pattern/refusal';
 import { onOneLine } from '../../pattern/wording';
 import { quoted } from '../text';
@@ -35,14 +35,18 @@ const COLOR_ENTRY = v.object(
   {
     ...v.entriesFromList(PLAIN_FIELDS, VALUE),
     ids: v.nullish(v.object(v.entriesFromList(['bricklink', 'rebrickable', 'block'], VALUE), 'an object')),
-    variants: v.nullish(v.array(v.string('text'), 'a list')),
+    variants: v.nullish(
+      v.pipe(v.array(v.string('text'), 'a list'), v.maxLength(VARIANTS.length, 'a short list')),
+    ),
   },
   'an object with "code", "name" and "rgb"',
 );
 
+/** Looks past comments, so that a file that has them is told that they are not JSON. */
 export function isJson(text: string): boolean {
+  const start = text.replace(/^[ \t]*\/[/*].*/gm, '').trimStart();
   // A table can start with a bracket too, as in "[Unknown],0033B2".
-  return /^(\{|\[\s*[[\]{"\d])/.test(text.trimStart());
+  return /^(\{|\[\s*[[\]{"\d])/.test(start);
 }
 
 function parseJson(text: string): unknown {

@@ -12,6 +12,9 @@ import { readTable } from './table/read-table';
 
 export const MAX_PALETTE_FILE_BYTES = 1_000_000;
 
+/** Left around a palette that was copied from a forum or a chat. */
+const MARKDOWN_FENCE = /^```\w*$/gm;
+
 /** Goes by content, since pickers and people often give files the wrong extension. */
 function readAnyKind(text: string): RawPalette {
   if (isJson(text)) return readJson(text);
@@ -27,7 +30,7 @@ function craftFromIds(colors: readonly PaletteColor[]): CraftId | null {
 
 /** Any fault rejects the whole file, with a message that has a line for each. */
 export function readPaletteFile(bytes: Uint8Array, fileName: string): PaletteDraft {
-  const raw = readAnyKind(readText(bytes, MAX_PALETTE_FILE_BYTES));
+  const raw = readAnyKind(readText(bytes, MAX_PALETTE_FILE_BYTES).replace(MARKDOWN_FENCE, ''));
   const { colors, faults } = checkColors(raw);
   const allFaults = [
     ...raw.faults,

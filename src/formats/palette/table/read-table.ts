@@ -5,13 +5,14 @@ import { asHex, holdsColor } from './color-cells';
 import { findColumns } from './find-columns';
 import { headedColumns, namesThread, type Columns } from './headings';
 import { splitRows, type Row } from './split-rows';
+import { withTicksRead } from './ticks';
 
 const NO_COLORS =
   'No colours were found in this file. Give each colour a line such as "P01,White,#F1F1F1", ' +
   'or use a palette/1 JSON, GIMP .gpl, Lospec .hex or JASC .pal file.';
 
-/** A comment, or a spreadsheet's total. */
-const REMARK = /^(#(\s|#|$)|\/\/|(grand )?total\b|sum$)/i;
+/** A comment, a line ruled under the header, or a spreadsheet's total. */
+const REMARK = /^(#(\s|#|$)|\/\/|[-:=+]{3}|(grand )?total\b|sum$)/i;
 
 function cellAt({ cells }: Row, column: number | undefined): string {
   return column === undefined ? '' : (cells[column] ?? '');
@@ -25,7 +26,12 @@ function rowsBeforeColors(rows: readonly Row[]): Row[] {
 /** The row above the colours that names the most fields. */
 function findHeader(rows: readonly Row[]): Row | undefined {
   const candidates = rowsBeforeColors(rows);
-  const scores = candidates.map((row) => Object.keys(headedColumns(row.cells)).length);
+  const colorWidth = rows[candidates.length]?.cells.length ?? 0;
+  const scores = candidates.map(({ cells }) => {
+    const named = Object.keys(headedColumns(cells)).length;
+    // A title such as "Perler" names a field too, but does not span the table.
+    return named > 1 || cells.length >= colorWidth ? named : 0;
+  });
   return candidates[scores.lastIndexOf(Math.max(1, ...scores))];
 }
 
@@ -73,7 +79,7 @@ export function readTable(text: string): RawPalette {
   if (columns === null) throw new Refusal(NO_COLORS);
   return {
     craft: namesThread(headings) ? 'cross-stitch' : undefined,
-    colors: (header ? body : withoutTitles(body, columns)).map((row) => colorIn(row, columns)),
+    colors: withTicksRead((header ? body : withoutTitles(body, columns)).map((row) => colorIn(row, columns))),
     faults: [],
   };
 }

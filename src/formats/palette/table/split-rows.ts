@@ -19,6 +19,8 @@ interface Table {
 
 /** Later columns are ignored, like any that the app does not know. */
 const MAX_COLUMNS = 100;
+/** Papa Parse takes quadratic time over a line full of stray quotation marks. */
+const MAX_LINE_LENGTH = 4000;
 const SAMPLE_LINES = 40;
 
 /** Unwraps `="01"`, which keeps a spreadsheet from dropping the zero, and quotes that follow a space. */
@@ -63,12 +65,15 @@ function rowsThatMakeSense({ rows }: Table): number {
 export function splitRows(text: string): Row[] {
   const lines = filledLines(text).filter((line) => /[^,;|\s]/.test(line.text));
   checkEntryCount(lines.length);
+  const longLine = lines.find((line) => line.text.length > MAX_LINE_LENGTH);
+  if (longLine) throw new Refusal(`Line ${longLine.number} is too long for a table with one colour a line.`);
   const sample = lines
     .slice(0, SAMPLE_LINES)
     .map((line) => line.text)
     .join('\n');
   const scores = SPLITTERS.map((split) => rowsThatMakeSense(split(sample)));
   const { rows, badQuoteLine } = SPLITTERS[scores.indexOf(Math.max(...scores))](text);
+  checkEntryCount(rows.length);
   if (badQuoteLine === undefined) return rows;
   throw new Refusal(`Line ${badQuoteLine}: a cell starts with a quotation mark, but does not end with one.`);
 }
