@@ -3,6 +3,7 @@ import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, MAX_PICTURE_SIDE } from '../../s
 import type { Pixels, Size } from '../../src/pattern/geometry';
 import { Refusal } from '../../src/pattern/refusal';
 import { readFileWithin } from './files';
+import { applyPngGamma } from './png-gamma';
 
 const DAMAGED = 'The file is damaged, cut short, or not a picture.';
 const NO_HEIC = 'HEIC photos open on a phone, but not here. Save a copy as JPEG or PNG.';
@@ -42,13 +43,15 @@ async function openImage(bytes: Uint8Array): Promise<Sharp> {
 /** Decodes a picture as the app's devices do: upright, in sRGB, first frame only, within the size limit. */
 export async function readPicture(file: string | Uint8Array): Promise<Pixels> {
   try {
-    const image = await openImage(typeof file === 'string' ? readFileWithin(file, MAX_PICTURE_BYTES) : file);
+    const bytes = typeof file === 'string' ? readFileWithin(file, MAX_PICTURE_BYTES) : file;
+    const image = await openImage(bytes);
     const { data, info } = await image
       .resize(MAX_PICTURE_SIDE, MAX_PICTURE_SIDE, { fit: 'inside', withoutEnlargement: true })
       .toColorspace('srgb')
       .ensureAlpha()
       .raw()
       .toBuffer({ resolveWithObject: true });
+    applyPngGamma(bytes, data);
     return { width: info.width, height: info.height, data };
   } catch (error) {
     const reason = error instanceof Refusal ? error.message : DAMAGED;

@@ -31,7 +31,7 @@ async function pdf(pattern: Pattern, typed: Partial<PrintOptions>): Promise<Outp
   const { nodePrintTools } = await import('../node/print-tools');
   const { region = null } = new Intl.Locale(new Intl.NumberFormat().resolvedOptions().locale);
   const options = { ...freshPrintOptions(region), ...typed };
-  return { extension: 'pdf', bytes: await writePdf(pattern, options, await nodePrintTools()) };
+  return { extension: 'pdf', bytes: await writePdf(pattern, options, nodePrintTools()) };
 }
 
 async function exchange(format: ExchangeFormat, pattern: Pattern, stock: Palette): Promise<Output> {
