@@ -9,6 +9,16 @@ export interface Grid extends Point {
   pitch: number;
 }
 
+/** Where a block of cells lies on the page. */
+export function placeOf({ x, y, pitch }: Grid, cells: Rect): Rect {
+  return {
+    x: x + cells.x * pitch,
+    y: y + cells.y * pitch,
+    width: cells.width * pitch,
+    height: cells.height * pitch,
+  };
+}
+
 export type Line = readonly [from: Point, to: Point];
 
 export interface Pen {
@@ -32,9 +42,6 @@ export interface Text {
 
 /** The font has one weight, so bold letters get an outline of this share of their size. */
 export const BOLD_OUTLINE = 0.035;
-
-/** How far the baseline lies below the middle of a capital, as a share of the font size. */
-export const BASELINE_DROP = 0.35;
 
 /** What a page is drawn on, for the PDF and for its preview alike. In points, from the top left. */
 export interface PageCanvas {

@@ -10,9 +10,8 @@ export const SIMILAR_COLORS = 12;
 /** Up to three plain characters stay legible in a cell. */
 const FITS_IN_CELL = /^[!-~]{1,3}$/;
 
-const FAMILY_OF = new Map(
-  SYMBOL_FAMILIES.flatMap((symbols, family) => Array.from(symbols, (symbol) => [symbol, family] as const)),
-);
+const KNOWN_SYMBOLS = new Set(SYMBOL_FAMILIES.join(''));
+const PLAIN_CHARACTER = /^[!-~]$/;
 
 interface Family {
   /** Clearest first. */
@@ -56,12 +55,12 @@ function familyQueue(symbols: readonly string[], colors: Pattern['colors']): Fam
     .sort((first, second) => first.holders.length - second.holders.length || first.rank - second.rank);
 }
 
-/** Drops whatever a damaged file could hold: a repeated symbol, or one that is not ours. */
+/** Drops whatever a damaged file could hold: a repeated symbol, or one that the font may lack. */
 function keptSymbols({ colors, symbols }: Pick<Pattern, 'colors' | 'symbols'>): string[] {
   const seen = new Set<string>();
   return colors.map((_, index) => {
-    const symbol = symbols[index];
-    if (!FAMILY_OF.has(symbol) || seen.has(symbol)) return '';
+    const symbol = symbols[index] ?? '';
+    if (seen.has(symbol) || !(KNOWN_SYMBOLS.has(symbol) || PLAIN_CHARACTER.test(symbol))) return '';
     seen.add(symbol);
     return symbol;
   });

@@ -1,7 +1,7 @@
 import type { Pixels } from '../pattern/geometry';
 
 /** The device's text engine: one line, black on transparent, centred in an image `heightPx` tall. */
-export type DrawText = (text: string, heightPx: number) => Promise<Pixels>;
+export type DrawText = (text: string, heightPx: number) => Pixels | Promise<Pixels>;
 
 /** The font size of the device's text, as a share of its image's height. */
 export const LETTERING_SIZE = 0.75;

@@ -1,5 +1,5 @@
 import type { Point, Rect, Size } from '../pattern/geometry';
-import type { Grid, Line } from '../pattern/page';
+import type { Line } from '../pattern/page';
 
 export function rightOf({ x, width }: Rect): number {
   return x + width;
@@ -32,16 +32,6 @@ export function outlineOf({ x, y, width, height }: Rect): Line[] {
 
 export function cornersOf(rect: Rect): Point[] {
   return outlineOf(rect).map(([corner]) => corner);
-}
-
-/** Where a block of cells lies on the page. */
-export function placeOf({ x, y, pitch }: Grid, cells: Rect): Rect {
-  return {
-    x: x + cells.x * pitch,
-    y: y + cells.y * pitch,
-    width: cells.width * pitch,
-    height: cells.height * pitch,
-  };
 }
 
 export function pitchToFit(cells: Size, room: Size): number {

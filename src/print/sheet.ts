@@ -17,6 +17,7 @@ export interface TextStyle {
 export interface Sheet extends PageCanvas {
   /** What a cell shows, by colour index. */
   labels: readonly string[];
+  hasLongLabels: boolean;
   write(text: string, at: Point, style: TextStyle): void;
 }
 
@@ -86,5 +87,5 @@ export function makeSheet(canvas: PageCanvas, lettering: Lettering, labels: read
     }
   }
 
-  return { ...canvas, labels, textWidth, write };
+  return { ...canvas, labels, hasLongLabels: labels.some((label) => label.length > 1), textWidth, write };
 }

@@ -21,8 +21,8 @@ export interface BoardPart {
   chart: ColorCount[];
 }
 
-/** For the ruler and a key of at least one row. */
-const ROOM_BELOW = 60;
+/** For the ruler and a few rows of the key. */
+const ROOM_BELOW = 110;
 
 /** In reading order, leaving out those with nothing on them. */
 export function* boardParts(job: Job): Generator<BoardPart> {

@@ -4,7 +4,7 @@ import { counted } from '../../pattern/wording';
 import type { Job, PagePlan } from '../job';
 import { drawKey, type KeyShape } from '../parts/key';
 import { noteOf } from '../parts/margins';
-import { drawPageKey, keyPages, PAGE_KEY_SHAPES, pageKeyShape } from '../parts/page-key';
+import { drawPageKey, keyPages, pageKeyShape, pageKeyShapes } from '../parts/page-key';
 import { drawRuler, RULER_HEIGHT } from '../parts/ruler';
 import { drawNumbers, roomUnder, type Plot } from '../parts/rulings';
 import { describeEmptyCells } from '../parts/squares';
@@ -14,7 +14,7 @@ import type { Sheet } from '../sheet';
 import { drawAllColors, drawBareGrid, drawOneColor, GUIDE_EVERY, ROOMY_PITCH } from './board-cells';
 import { boardParts, type BoardPart } from './board-parts';
 
-const ONE_COLOR_KEY: KeyShape = { blocks: 2, rowHeight: 14, names: true, packs: false };
+const ONE_COLOR_KEY: KeyShape = { blocks: 1, rowHeight: 20, names: true, packs: false };
 const SPARSE_NUMBERS = 5;
 
 function isActualSize({ pattern }: Job): boolean {
@@ -58,7 +58,7 @@ function allColorPages(job: Job, { name, plot, area, chart }: BoardPart): PagePl
       yield* drawPageKey(sheet, job, chart, keyRoom);
     },
   };
-  return keyFits ? [page] : [page, ...keyPages(job, chart, PAGE_KEY_SHAPES[0], `${name}: colours`)];
+  return keyFits ? [page] : [page, ...keyPages(job, chart, pageKeyShapes(chart)[0], `${name}: colours`)];
 }
 
 function oneColorPages(job: Job, { name, plot, area, chart }: BoardPart): PagePlan[] {

@@ -1,15 +1,16 @@
 import { areaOf } from '../../pattern/cells';
 import type { Rect } from '../../pattern/geometry';
-import type { Steps } from '../../pattern/page';
+import { placeOf, type Grid, type Steps } from '../../pattern/page';
 import type { Job, PageMap, PagePlan } from '../job';
 import { MARGIN, TYPE } from '../paper';
+import { drawAdvice } from '../parts/advice';
 import { drawFacts, FACTS_HEIGHT } from '../parts/facts';
-import { drawKey, keyHeight, type KeyShape } from '../parts/key';
+import { drawKey, hasNames, keyHeight, type KeyShape } from '../parts/key';
 import { keyPages } from '../parts/page-key';
 import { drawPageMap } from '../parts/page-map';
 import { drawPicture } from '../parts/picture';
 import { describePieces, drawTotal, TOTAL_HEIGHT } from '../parts/totals';
-import { below, pitchToFit, rightOf } from '../shapes';
+import { below, bottomOf, pitchToFit, rightOf } from '../shapes';
 import type { Sheet } from '../sheet';
 
 export interface Cover {
@@ -21,6 +22,9 @@ export interface Cover {
 const TITLE_HEIGHT = 38;
 const GAP = 16;
 const CAPTION_HEIGHT = 13;
+/** Room for its caption. */
+const NARROWEST_PICTURE = 70;
+const MAP_HEIGHT = 200;
 const MAP_WIDTH = { min: 130, max: 170 };
 
 /** The key tightens as colours are added, so that the picture keeps some room. */
@@ -32,34 +36,52 @@ const KEY_SHAPES = [
 const FULLEST_KEY = { upTo: 102, blocks: 3, rowHeight: 11 };
 
 /** Stitch trackers expect one colour on each line, so a key longer than this has its own pages. */
-const TRACKER_KEY = { upTo: 18, blocks: 1, rowHeight: 14.5 };
+const TRACKER_KEY = { upTo: 18, blocks: 1, rowHeight: 13.5 };
 
 function planKey({ chart, options }: Job): { shape: KeyShape; onCover: number } {
   const forTrackers = options.layout === 'stitch';
-  const { upTo, ...size } = forTrackers
+  const { upTo, blocks, rowHeight } = forTrackers
     ? TRACKER_KEY
     : (KEY_SHAPES.find((shape) => chart.length <= shape.upTo) ?? FULLEST_KEY);
+  const names = forTrackers || hasNames(chart);
   return {
-    shape: { ...size, names: true, packs: true },
+    shape: { blocks: names ? blocks : blocks + 1, rowHeight, names, packs: true },
     onCover: forTrackers && chart.length > upTo ? 0 : Math.min(chart.length, upTo),
   };
 }
 
-/** Draws the picture with the page map beside it, and returns the height that they take. */
-function* drawOverview(sheet: Sheet, job: Job, map: PageMap, room: Rect): Generator<void, number, void> {
-  const whole = areaOf(job.pattern.cells);
-  const { y, height } = below(room, room.y + CAPTION_HEIGHT);
-  const pitch = pitchToFit(whole, { width: room.width - GAP - MAP_WIDTH.min, height });
-  const mapWidth = Math.min(MAP_WIDTH.max, room.width - GAP - whole.width * pitch);
-  const mapGrid = { x: rightOf(room) - mapWidth, y, pitch: pitchToFit(whole, { width: mapWidth, height }) };
+/** The picture as large as the room allows, with the page map beside it. */
+function overviewGrids(whole: Rect, room: Rect): { picture: Grid; map: Grid } {
+  const { x, y, width, height } = room;
+  const pitch = pitchToFit(whole, { width: width - GAP - MAP_WIDTH.min, height });
+  const mapX = x + Math.max(NARROWEST_PICTURE, whole.width * pitch) + GAP;
+  const mapRoom = {
+    width: Math.min(MAP_WIDTH.max, rightOf(room) - mapX),
+    height: Math.min(MAP_HEIGHT, height),
+  };
+  return { picture: { x, y, pitch }, map: { x: mapX, y, pitch: pitchToFit(whole, mapRoom) } };
+}
 
-  const caption = (text: string, x: number): void =>
-    sheet.write(text, { x, y: room.y + TYPE.note.size / 2 }, TYPE.note);
-  caption(job.mirrored ? 'Mirrored, as it lies on the boards' : 'Finished pattern', room.x);
-  yield* drawPicture(sheet, job, { x: room.x, y, pitch });
-  caption('Page map', mapGrid.x);
-  yield* drawPageMap(sheet, job, map, mapGrid);
-  return CAPTION_HEIGHT + whole.height * pitch;
+function drawCaption(sheet: Sheet, text: string, { x, y }: Grid): void {
+  sheet.write(text, { x, y: y - CAPTION_HEIGHT + TYPE.note.size / 2 }, TYPE.note);
+}
+
+/** What the overview leaves free beside the map and under it. */
+function spareRooms(body: Rect, picture: Rect, map: Rect): Rect[] {
+  const from = (x: number, y: number): Rect => ({
+    x,
+    y,
+    width: rightOf(body) - x,
+    height: bottomOf(picture) - y,
+  });
+  return [from(rightOf(map) + GAP, map.y - CAPTION_HEIGHT), from(map.x, bottomOf(map) + GAP)];
+}
+
+function drawKeyEnd(sheet: Sheet, job: Job, onCover: number, top: number): void {
+  const { body, chart } = job;
+  if (onCover === chart.length) return drawTotal(sheet, job, top);
+  const text = `${describePieces(job, chart)}. The colour chart ${onCover > 0 ? 'continues' : 'is'} on page 2.`;
+  sheet.write(text, { x: body.x, y: top + TOTAL_HEIGHT / 2 }, TYPE.body);
 }
 
 export function planCover(job: Job): Cover {
@@ -74,19 +96,20 @@ export function planCover(job: Job): Cover {
     drawFacts(sheet, job, MARGIN + TITLE_HEIGHT);
     yield;
 
-    const room = below(body, MARGIN + TITLE_HEIGHT + FACTS_HEIGHT + GAP);
-    const height = room.height - GAP - tableHeight - TOTAL_HEIGHT;
-    const keyTop = room.y + (yield* drawOverview(sheet, job, map, { ...room, height })) + GAP;
-    yield* drawKey(sheet, job, chart.slice(0, onCover), shape, below(body, keyTop));
+    const whole = areaOf(pattern.cells);
+    const room = below(body, MARGIN + TITLE_HEIGHT + FACTS_HEIGHT + GAP + CAPTION_HEIGHT);
+    const grids = overviewGrids(whole, { ...room, height: room.height - GAP - tableHeight - TOTAL_HEIGHT });
+    drawCaption(sheet, job.mirrored ? 'Mirrored pattern' : 'Finished pattern', grids.picture);
+    yield* drawPicture(sheet, job, grids.picture);
+    drawCaption(sheet, 'Page map', grids.map);
+    yield* drawPageMap(sheet, job, map, grids.map);
 
-    const keyBottom = keyTop + tableHeight;
-    if (onCover === chart.length) return drawTotal(sheet, job, keyBottom);
-    const pointer = `The colour chart ${onCover > 0 ? 'continues' : 'is'} on page 2.`;
-    sheet.write(
-      `${describePieces(job, chart)}. ${pointer}`,
-      { x: body.x, y: keyBottom + TOTAL_HEIGHT / 2 },
-      TYPE.body,
-    );
+    const picture = placeOf(grids.picture, whole);
+    const keyTop = bottomOf(picture) + GAP;
+    yield* drawKey(sheet, job, chart.slice(0, onCover), shape, below(body, keyTop));
+    drawKeyEnd(sheet, job, onCover, keyTop + tableHeight);
+    const underKey = below(body, keyTop + tableHeight + TOTAL_HEIGHT + GAP);
+    drawAdvice(sheet, job, [...spareRooms(body, picture, placeOf(grids.map, whole)), underKey]);
   }
 
   return { draw, keyPages: keyPages(job, chart.slice(onCover), shape, 'Colour chart') };

@@ -86,7 +86,7 @@ function* drawStitches(sheet: Sheet, { pattern, options }: Job, plot: Plot, tile
   if (!options.blackAndWhite) {
     yield* paintCells(sheet, grid, cells, (value) => (value === EMPTY ? {} : { fill: fillOf(value) }));
   }
-  yield* drawGrid(sheet, plot, HEAVY_EVERY);
+  yield* drawGrid(sheet, plot, HEAVY_EVERY, !options.blackAndWhite);
   yield* labelCells(sheet, grid, cells, (value) =>
     cellLabel(sheet, value % colors.length, grid.pitch, inkOf(value)),
   );

@@ -9,13 +9,13 @@ import { fitted, type Sheet } from '../sheet';
 /** Cells handled between two pauses. */
 const BAND_CELLS = 900;
 
-/** In cells. */
-const SYMBOL_SIZE = 0.78;
-const CODE_SIZE = 0.52;
-export const LABEL_WIDTH = { square: 0.86, disc: 0.76 };
+/** The share of a cell's width that a label may take. */
+export const LABEL_WIDTH = { square: 0.84, disc: 0.72 };
 
-/** In points. Codes in the smallest cells are narrowed rather than set smaller than this. */
-const MIN_CODE_SIZE = 5;
+/** Font sizes in points. Labels fill a small cell, but grow more slowly than it does, to let its colour show. */
+const SYMBOL_SIZE = { base: 3.4, perPitch: 0.36 };
+const CODE_SIZE = { base: 2.8, perPitch: 0.28 };
+const LARGEST_LABEL_SHARE = 0.8;
 
 /** A copy of the area, empty where it reaches past the pattern. */
 export function cellsIn(cells: Cells, area: Rect): Cells {
@@ -91,8 +91,8 @@ export function cellLabel(
   width: number = LABEL_WIDTH.square,
 ): Text {
   const text = sheet.labels[index];
-  const areCodes = sheet.labels.some((label) => label.length > 1);
-  const size = areCodes ? Math.max(MIN_CODE_SIZE, CODE_SIZE * pitch) : SYMBOL_SIZE * pitch;
+  const { base, perPitch } = sheet.hasLongLabels ? CODE_SIZE : SYMBOL_SIZE;
+  const size = Math.min(base + perPitch * pitch, LARGEST_LABEL_SHARE * pitch);
   return fitted(text, sheet.textWidth(text), { size, color, maxWidth: width * pitch });
 }
 

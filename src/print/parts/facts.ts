@@ -18,10 +18,12 @@ const WIDEST_FACT = 190;
 function factsOf({ pattern, craft, options }: Job): { label: string; value: string }[] {
   const { material } = pattern;
   const size = sizeOf(pattern.cells);
+  const { boardCells } = material;
+  const base = craft.board ? `${capitalized(craft.board[1])} of ${boardCells} × ${boardCells}` : 'Cloth';
   const facts: [label: string, value: string | null][] = [
     ['Size', `${size.columns} × ${size.rows} ${craft.piece[1]}`],
     ['Finished size', describeFinishedSize(size, material, options.units)],
-    [craft.board ? capitalized(craft.board[1]) : 'Cloth', describeBase(size, material, options.units)],
+    [base, describeBase(size, material, options.units)],
     ['Strands', craft.onCloth ? String(material.strands) : null],
     [craft.variants?.label ?? '', material.variant && VARIANT_NAMES[material.variant]],
     ['Palette', pattern.paletteName],

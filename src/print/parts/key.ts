@@ -26,16 +26,23 @@ interface Column {
   textOf(entry: ColorCount): string;
 }
 
-const BLOCK_GAP = 12;
+/** Shared out between the blocks. Wide gaps keep a count from being read with the next block's swatch. */
+const ALL_BLOCK_GAPS = 60;
 /** As shares of the row's height. */
 const TEXT_SIZE = 0.6;
-const COLUMN_GAP = 0.35;
+const SYMBOL_SIZE = 0.68;
+const COLUMN_GAP = 0.45;
 const SWATCH = { width: 1.5, height: 0.84 };
 /** Room for the word "Symbol", and for a symbol on white beside its colour. */
 const SYMBOL_COLUMN_WIDTH = 3.6;
 /** As shares of what the figures leave of a row. */
-const CODE_SHARE = { min: 0.2, max: 0.5 };
+const CODE_SHARE = { min: 0.16, max: 0.5 };
 const SMALLEST_NAME = 5.5;
+
+/** Some makers give their colours only a code. */
+export function hasNames(chart: readonly ColorCount[]): boolean {
+  return chart.some(({ color }) => colorName(color) !== '');
+}
 
 export function keyHeight(colorCount: number, { blocks, rowHeight }: KeyShape): number {
   return (Math.ceil(colorCount / blocks) + 1) * rowHeight;
@@ -72,7 +79,7 @@ function columnsOf(sheet: Sheet, job: Job, chart: ColorCount[], shape: KeyShape,
 
   const codeWidth = room * clamp(code.width / room, CODE_SHARE);
   const name: Column = {
-    heading: forTrackers || chart.some(({ color }) => colorName(color)) ? 'Name' : '',
+    heading: 'Name',
     width: room - codeWidth,
     style: { minSize: SMALLEST_NAME },
     textOf: ({ color }) => colorName(color),
@@ -90,8 +97,11 @@ function drawSwatch(sheet: Sheet, { options }: Job, { index, color }: ColorCount
     sheet.polygon(cornersOf(box), fill);
     sheet.lines(outlineOf(box), { ...HAIRLINE, color: GREY });
   });
-  sheet.write(sheet.labels[index], centerOf(place), {
-    size: TEXT_SIZE * row.height,
+  const label = sheet.labels[index];
+  const needsExplaining = options.layout === 'stitch' || (options.showCodes && label !== color.code);
+  if (!needsExplaining) return;
+  sheet.write(label, centerOf(place), {
+    size: SYMBOL_SIZE * row.height,
     color: inkOn(fills[0]),
     align: 'center',
     maxWidth: LABEL_WIDTH.square * width,
@@ -117,12 +127,13 @@ function drawRow(sheet: Sheet, columns: readonly Column[], row: Rect, entry?: Co
 /** Draws the key from the top of `room`, across its width. */
 export function* drawKey(sheet: Sheet, job: Job, chart: ColorCount[], shape: KeyShape, room: Rect): Steps {
   const { blocks, rowHeight: height } = shape;
-  const width = (room.width - (blocks - 1) * BLOCK_GAP) / blocks;
+  const gap = ALL_BLOCK_GAPS / blocks;
+  const width = (room.width - (blocks - 1) * gap) / blocks;
   const columns = columnsOf(sheet, job, chart, shape, width);
   const rows = Math.ceil(chart.length / blocks);
   for (const [place, entry] of chart.entries()) {
     yield;
-    const x = room.x + Math.floor(place / rows) * (width + BLOCK_GAP);
+    const x = room.x + Math.floor(place / rows) * (width + gap);
     if (place % rows === 0) drawRow(sheet, columns, { x, y: room.y, width, height });
     const row = { x, y: room.y + (1 + (place % rows)) * height, width, height };
     drawSwatch(sheet, job, entry, row);

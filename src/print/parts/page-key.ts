@@ -3,18 +3,23 @@ import type { Rect } from '../../pattern/geometry';
 import type { Steps } from '../../pattern/page';
 import type { Job, PagePlan } from '../job';
 import type { Sheet } from '../sheet';
-import { drawKey, keyCapacity, keyHeight, type KeyShape } from './key';
+import { drawKey, hasNames, keyCapacity, keyHeight, type KeyShape } from './key';
 import { drawTotal, TOTAL_HEIGHT } from './totals';
 
 /** For the key under a chart, from the most to the least generous. */
-export const PAGE_KEY_SHAPES: readonly KeyShape[] = [
+const PAGE_KEY_SHAPES: readonly KeyShape[] = [
   { blocks: 3, rowHeight: 12, names: true, packs: false },
   { blocks: 4, rowHeight: 10.5, names: true, packs: false },
+  { blocks: 5, rowHeight: 12, names: false, packs: false },
   { blocks: 6, rowHeight: 10, names: false, packs: false },
 ];
 
+export function pageKeyShapes(chart: readonly ColorCount[]): readonly KeyShape[] {
+  return hasNames(chart) ? PAGE_KEY_SHAPES : PAGE_KEY_SHAPES.filter(({ names }) => !names);
+}
+
 export function pageKeyShape(chart: readonly ColorCount[], room: Rect): KeyShape | undefined {
-  return PAGE_KEY_SHAPES.find((shape) => keyHeight(chart.length, shape) <= room.height);
+  return pageKeyShapes(chart).find((shape) => keyHeight(chart.length, shape) <= room.height);
 }
 
 /** Lists a page's own colours under its chart, if they fit. */

@@ -1,9 +1,9 @@
 import { areaOf } from '../../pattern/cells';
 import { centerOf, contains, type Point, type Rect, type Size } from '../../pattern/geometry';
-import type { Grid, Steps } from '../../pattern/page';
+import { placeOf, type Grid, type Steps } from '../../pattern/page';
 import type { Job, PageMap } from '../job';
 import { BLACK, DARK_GREY, GREY, HAIRLINE, MARGIN, WHITE } from '../paper';
-import { bottomOf, cornersOf, lineFrom, outlineOf, pitchToFit, placeOf, rightOf } from '../shapes';
+import { bottomOf, cornersOf, lineFrom, pitchToFit, rightOf } from '../shapes';
 import type { Sheet } from '../sheet';
 import { drawFlat } from './picture';
 
@@ -47,7 +47,7 @@ export function drawLocator(sheet: Sheet, { pattern, body }: Job, map: PageMap, 
   const pitch = pitchToFit(whole, LOCATOR);
   const grid = { x: rightOf(body) - whole.width * pitch, y: MARGIN, pitch };
   drawCuts(sheet, whole, map, grid);
-  sheet.polygon(cornersOf(placeOf(grid, area)), BLACK);
+  sheet.polygon(cornersOf(placeOf(grid, area)), DARK_GREY);
 }
 
 /** For example ["→ page 3", "↓ page 5"]. */

@@ -2,11 +2,11 @@ import { areaOf, EMPTY } from '../../pattern/cells';
 import { fromHex, type Rgb } from '../../pattern/color';
 import type { Craft } from '../../pattern/crafts';
 import type { Style } from '../../pattern/options';
-import type { Grid, Steps } from '../../pattern/page';
+import { placeOf, type Grid, type Steps } from '../../pattern/page';
 import type { Pattern } from '../../pattern/pattern';
 import type { Job } from '../job';
 import { BLACK, HAIRLINE, mixed, WHITE } from '../paper';
-import { lineFrom, outlineOf, placeOf } from '../shapes';
+import { lineFrom, outlineOf } from '../shapes';
 import type { Sheet } from '../sheet';
 import { disc, paintCells, type CellLook } from './cells';
 

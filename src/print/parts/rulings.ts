@@ -1,7 +1,7 @@
 import { boundsOf, type Rect, type Size } from '../../pattern/geometry';
-import type { Grid, Line, Pen, Steps } from '../../pattern/page';
-import { BLACK, DARK_GREY, GREY, WHITE } from '../paper';
-import { below, bottomOf, lineFrom, outlineOf, pitchToFit, placeOf, rightOf } from '../shapes';
+import { placeOf, type Grid, type Line, type Pen, type Steps } from '../../pattern/page';
+import { BLACK, DARK_GREY, WHITE } from '../paper';
+import { below, bottomOf, lineFrom, outlineOf, pitchToFit, rightOf } from '../shapes';
 import type { Sheet, TextStyle } from '../sheet';
 
 /** Room for the row and column numbers on each side of a chart. */
@@ -14,10 +14,13 @@ const KEY_GAP = 8;
 const NUMBER_SIZE = 6;
 const NUMBER_GAP = 3;
 
-const FINE_LINE: Pen = { color: GREY, width: 0.25 };
-export const HEAVY_LINE: Pen = { color: BLACK, width: 0.9 };
-/** Keeps a heavy line visible between dark cells. */
-const HEAVY_LINE_CASING: Pen = { color: WHITE, width: 1.4 };
+const FINE_LINE: Pen = { color: DARK_GREY, width: 0.2 };
+export const HEAVY_LINE: Pen = { color: BLACK, width: 1.1 };
+
+/** White edges, which keep a line visible between cells of its own shade. */
+function casingOf({ width }: Pen): Pen {
+  return { color: WHITE, width: 1.4 * width + 0.3 };
+}
 
 /** An area of the pattern, placed on the page. */
 export interface Plot {
@@ -59,10 +62,14 @@ export function gridLines({ area, grid, place }: Plot, every: number): Line[] {
   return lines;
 }
 
-export function* drawGrid(sheet: Sheet, plot: Plot, heavyEvery: number): Steps {
+export function* drawGrid(sheet: Sheet, plot: Plot, heavyEvery: number, onColor = true): Steps {
   const heavy = gridLines(plot, heavyEvery);
-  sheet.lines(heavy, HEAVY_LINE_CASING);
-  sheet.lines(gridLines(plot, 1), FINE_LINE);
+  const fine = gridLines(plot, 1);
+  if (onColor) {
+    sheet.lines(heavy, casingOf(HEAVY_LINE));
+    sheet.lines(fine, casingOf(FINE_LINE));
+  }
+  sheet.lines(fine, FINE_LINE);
   sheet.lines([...heavy, ...outlineOf(plot.place)], HEAVY_LINE);
   yield;
 }

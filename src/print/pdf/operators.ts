@@ -1,14 +1,7 @@
+import { baselineDrop } from '../../pattern/baseline';
 import type { Rgb } from '../../pattern/color';
 import type { Point, Rect } from '../../pattern/geometry';
-import {
-  BASELINE_DROP,
-  BOLD_OUTLINE,
-  type Grid,
-  type Line,
-  type Mark,
-  type Pen,
-  type Text,
-} from '../../pattern/page';
+import { BOLD_OUTLINE, type Grid, type Line, type Mark, type Pen, type Text } from '../../pattern/page';
 import { GLYPH_UNITS, type PdfFont } from './font';
 
 // Content stream text (ISO 32000-1, annex A) for a page whose y axis has been turned to point down.
@@ -18,16 +11,16 @@ export const FONT_KEY = 'F';
 /** In cells. Some viewers skip a stroke that has no length at all. */
 const SHORTEST_STROKE = 0.001;
 
-function rounded(value: number): number {
+export function rounded(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
-function point({ x, y }: Point): string {
+export function point({ x, y }: Point): string {
   return `${rounded(x)} ${rounded(y)}`;
 }
 
 /** Greys are written as such, so that a printer makes them from black ink alone. */
-function fillColor({ r, g, b }: Rgb): string {
+export function fillColor({ r, g, b }: Rgb): string {
   if (r === g && g === b) return `${rounded(r / 255)} g`;
   return `${rounded(r / 255)} ${rounded(g / 255)} ${rounded(b / 255)} rg`;
 }
@@ -73,58 +66,7 @@ export function textOperators(
   { text, size, color, squeeze, bold }: Text,
   start: Point,
 ): string {
-  const matrix = `${rounded(squeeze)} 0 0 -1 ${point({ x: start.x, y: start.y + BASELINE_DROP * size })} Tm`;
+  const matrix = `${rounded(squeeze)} 0 0 -1 ${point({ x: start.x, y: start.y + baselineDrop(text) * size })} Tm`;
   const shown = `${fillColor(color)} BT /${FONT_KEY} ${rounded(size)} Tf ${matrix} ${font.encode(text)} Tj ET`;
   return bold ? `q ${strokeWith({ color, width: BOLD_OUTLINE * size })} 1 j 2 Tr ${shown} Q` : shown;
-}
-
-interface EncodedLabel {
-  glyphs: string;
-  ink: string;
-  width: number;
-}
-
-/** Writes rows of labels, encoding each label once and changing ink and size only where they differ. */
-export function labelWriter(
-  font: PdfFont,
-): (grid: Grid, row: number, labels: readonly (Text | undefined)[]) => string {
-  const known = new Map<Text, EncodedLabel>();
-  function encode(label: Text): EncodedLabel {
-    const { text, color, size, squeeze } = label;
-    const encoded = {
-      glyphs: font.encode(text),
-      ink: fillColor(color),
-      width: font.widthOf(text) * size * squeeze,
-    };
-    known.set(label, encoded);
-    return encoded;
-  }
-
-  return (grid, row, labels) => {
-    const parts: string[] = [];
-    let last: Text | undefined;
-    let lastInk = '';
-    let penX = 0;
-    for (let column = 0; column < labels.length; column++) {
-      const label = labels[column];
-      if (!label) continue;
-      const { size, squeeze } = label;
-      const { glyphs, ink, width } = known.get(label) ?? encode(label);
-      const x = grid.x + (column + 0.5) * grid.pitch - width / 2;
-      if (size === last?.size && squeeze === last.squeeze) {
-        const unit = (size * squeeze) / GLYPH_UNITS;
-        const gap = Math.round((x - penX) / unit);
-        parts.push(ink === lastInk ? `${-gap}${glyphs}` : `]TJ ${ink}[${-gap}${glyphs}`);
-        penX += gap * unit + width;
-      } else {
-        const y = grid.y + (row + 0.5) * grid.pitch + BASELINE_DROP * size;
-        const setting = `/${FONT_KEY} ${size.toFixed(5)} Tf ${squeeze.toFixed(5)} 0 0 -1 ${point({ x, y })} Tm`;
-        parts.push(`${last ? ']TJ' : 'BT'} ${setting} ${ink}[${glyphs}`);
-        penX = x + width;
-      }
-      last = label;
-      lastInk = ink;
-    }
-    return last ? `${parts.join('')}]TJ ET` : '';
-  };
 }

@@ -1,11 +1,11 @@
 import { PDFName, type PDFDocument, type PDFRef } from '@cantoo/pdf-lib';
 import type { Page, PageCanvas, Steps } from '../../pattern/page';
 import type { PdfFont } from './font';
+import { labelRowWriter } from './label-rows';
 import {
   fillOperators,
   FONT_KEY,
   imageOperators,
-  labelWriter,
   linesOperators,
   markOperators,
   polygonOperators,
@@ -22,7 +22,7 @@ interface Content {
 /** Returns a function that draws a page at the end of the document. */
 export function pageWriter(document: PDFDocument, font: PdfFont): (page: Page) => Steps {
   const { context } = document;
-  const labelOperators = labelWriter(font);
+  const labelOperators = labelRowWriter(font);
   const stored = new Map<object, PDFRef>();
   const unwrittenImages: Steps[] = [];
   let content: Content;
