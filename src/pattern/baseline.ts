@@ -1,4 +1,4 @@
-const SHAPE_OR_SMALL_LETTER = /^[\u25a0-\u25ff\u2b00-\u2b1faæɐαeəœgmɯɱnrɹuʉµyɣπσωжχρη]$/;
+const SHAPE_OR_SMALL_LETTER = /^[\u25a0-\u25ff\u2b00-\u2b1faæɐαeəœgmɯɱnrɹuʉμyɣπσωжχρη]$/;
 const ARROW_OR_OPERATOR = /^[+=<>±÷\u2190-\u22ff]$/;
 
 /**

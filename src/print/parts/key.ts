@@ -37,7 +37,9 @@ const SWATCH = { width: 1.5, height: 0.84 };
 const SYMBOL_COLUMN_WIDTH = 3.6;
 /** As shares of what the figures leave of a row. */
 const CODE_SHARE = { min: 0.16, max: 0.5 };
-const SMALLEST_NAME = 5.5;
+const SMALLEST_NAME = 5;
+/** In the fullest key, headings are narrowed to leave room for the names. */
+const CROWDED_HEADING_SCALE = 0.68;
 
 /** Some makers give their colours only a code. */
 export function hasNames(chart: readonly ColorCount[]): boolean {
@@ -54,8 +56,10 @@ export function keyCapacity(height: number, { blocks, rowHeight }: KeyShape): nu
 
 function columnsOf(sheet: Sheet, job: Job, chart: ColorCount[], shape: KeyShape, width: number): Column[] {
   const { rowHeight } = shape;
+  const headingScale = shape.packs && shape.names && shape.blocks > 2 ? CROWDED_HEADING_SCALE : 1;
   const measured = (heading: string, textOf: Column['textOf'], entries: ColorCount[]): Column => {
-    const widest = Math.max(...[heading, ...entries.map(textOf)].map(sheet.textWidth));
+    const headingWidth = sheet.textWidth(heading) * headingScale;
+    const widest = Math.max(headingWidth, ...entries.map(textOf).map(sheet.textWidth));
     return { heading, textOf, width: (widest * TEXT_SIZE + COLUMN_GAP) * rowHeight };
   };
   const figure = (noun: string, figureOf: (count: number) => number): Column => ({

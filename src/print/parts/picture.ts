@@ -14,7 +14,7 @@ import { disc, paintCells, type CellLook } from './cells';
 const GROUND = fromHex('#DEDBD4');
 
 /** In points. In smaller cells a bead's hole or a stitch's arms would only muddy the colour. */
-const MIN_DETAILED_PITCH = 3;
+const MIN_DETAILED_PITCH = 4;
 
 /** How much of the ground shows between round pieces. */
 const GAP_FADE = 0.4;

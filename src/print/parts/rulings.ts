@@ -15,7 +15,7 @@ const NUMBER_SIZE = 6;
 const NUMBER_GAP = 3;
 
 const FINE_LINE: Pen = { color: DARK_GREY, width: 0.2 };
-export const HEAVY_LINE: Pen = { color: BLACK, width: 1.1 };
+export const HEAVY_LINE: Pen = { color: BLACK, width: 1.3 };
 
 /** White edges, which keep a line visible between cells of its own shade. */
 function casingOf({ width }: Pen): Pen {

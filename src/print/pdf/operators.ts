@@ -2,7 +2,7 @@ import { baselineDrop } from '../../pattern/baseline';
 import type { Rgb } from '../../pattern/color';
 import type { Point, Rect } from '../../pattern/geometry';
 import { BOLD_OUTLINE, type Grid, type Line, type Mark, type Pen, type Text } from '../../pattern/page';
-import { GLYPH_UNITS, type PdfFont } from './font';
+import type { PdfFont } from './font';
 
 // Content stream text (ISO 32000-1, annex A) for a page whose y axis has been turned to point down.
 
