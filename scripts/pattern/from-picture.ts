@@ -28,11 +28,12 @@ function recipeFor(facts: PictureFacts, request: Request, palette: Palette): Rec
   return withOptions(start, request.options);
 }
 
-function sayIfSpriteIsTooLarge(facts: PictureFacts, { options }: Recipe, say: Say): void {
+function sayIfSpriteIsTooLarge(facts: PictureFacts, { options, framing }: Recipe, say: Say): void {
   const { kind, grid } = facts;
   if (kind !== 'pixel-art' || chosenMethod(options.method, facts) !== kind || !spriteExceedsLimits(grid))
     return;
-  const outcome = options.rowsAuto ? 'it is reduced to fit' : 'the pattern shows only its middle';
+  const isCropped = grid.width - framing.crop.width >= 1 || grid.height - framing.crop.height >= 1;
+  const outcome = isCropped ? 'the pattern shows only its middle' : 'it is reduced to fit';
   say(
     `This sprite is ${grid.columns} × ${grid.rows}, beyond the limit of ${COLUMNS.max} × ${ROWS.max}, so ${outcome}.`,
   );

@@ -5,6 +5,7 @@ import { toHex } from '../../pattern/color';
 import { clothCount } from '../../pattern/material';
 import type { Palette } from '../../pattern/palette';
 import type { Pattern } from '../../pattern/pattern';
+import { assignSymbols } from '../../pattern/symbols';
 import { onOneLine } from '../../pattern/wording';
 import { colorsInUse, tableByCell } from '../colors-in-use';
 
@@ -42,10 +43,10 @@ function propertiesOf({ name, cells, material }: Pattern, threadCount: number): 
   };
 }
 
-function threadsOf(used: readonly ColorCount[], { material, symbols }: Pattern, brand: string): Attributes[] {
+function threadsOf(used: readonly ColorCount[], pattern: Pattern, brand: string): Attributes[] {
+  const symbols = assignSymbols(pattern);
   return used.map(({ color, index }, place) => {
     const hex = toHex(color).slice(1);
-    const symbol = Array.from(symbols[index] ?? '');
     return {
       index: place + 1,
       number: xmlText(THREAD_BRAND.test(color.code) ? color.code : `${brand} ${color.code}`),
@@ -53,8 +54,8 @@ function threadsOf(used: readonly ColorCount[], { material, symbols }: Pattern, 
       color: hex,
       printcolor: hex,
       blendcolor: 'nil',
-      strands: material.strands,
-      symbol: symbol.length === 1 ? symbol[0].codePointAt(0) : undefined,
+      strands: pattern.material.strands,
+      symbol: symbols[index].codePointAt(0),
     };
   });
 }

@@ -10,7 +10,7 @@ const RULE = `A palette has ${PALETTE_COLORS.min} to ${PALETTE_COLORS.max} colou
 
 /** Turns down a list of lines or entries that is far too long, before any work goes into each. */
 export function checkEntryCount(count: number): void {
-  if (count > MAX_ENTRIES) throw new Refusal(`${RULE}, and this file has ${withThousands(count)} entries.`);
+  if (count > MAX_ENTRIES) throw new Refusal(`${RULE}, and this file is far longer than that.`);
 }
 
 export function colorCountFaults(count: number): string[] {

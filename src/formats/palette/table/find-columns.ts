@@ -29,12 +29,23 @@ function varies({ cells }: Column): boolean {
   return 2 * new Set(filled).size > filled.length;
 }
 
-function findCodeAndName(free: readonly Column[], headed: Columns): Columns {
-  const codeLike = free.filter(looksLikeCodes);
-  const wordy = free.filter((column) => varies(column) && column.cells.some(isWordy));
+function numbersTheRows({ cells }: Column): boolean {
+  return cells.every((cell, row) => cell === String(Number(cells[0]) + row));
+}
+
+function findCode(free: readonly Column[], wordy: readonly Column[]): Column | undefined {
+  // Repeats in a first column are faults to report, not a sign of an extra.
+  const [first, second] = free.filter(
+    (column) => looksLikeCodes(column) && (column.index === 0 || varies(column)),
+  );
+  if (first) return numbersTheRows(first) && second && second === wordy[0] ? second : first;
   // With two columns of words, the order "code,name" decides.
-  const firstOfTwo = wordy.length > 1 && isShortEnoughForCodes(wordy[0]) ? wordy[0] : undefined;
-  const code = headed.code ?? (codeLike.find(varies) ?? codeLike[0] ?? firstOfTwo)?.index;
+  return wordy.length > 1 && isShortEnoughForCodes(wordy[0]) ? wordy[0] : undefined;
+}
+
+function findCodeAndName(free: readonly Column[], headed: Columns): Columns {
+  const wordy = free.filter((column) => varies(column) && column.cells.some(isWordy));
+  const code = headed.code ?? findCode(free, wordy)?.index;
   return { code, name: headed.name ?? wordy.find(({ index }) => index !== code)?.index };
 }
 

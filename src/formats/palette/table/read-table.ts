@@ -12,7 +12,9 @@ const NO_COLORS =
   'or use a palette/1 JSON, GIMP .gpl, Lospec .hex or JASC .pal file.';
 
 /** A comment, a line ruled under the header, or a spreadsheet's total. */
-const REMARK = /^(#(\s|#|$)|\/\/|[-:=+]{3}|(grand )?total\b|sum$)/i;
+const REMARK = /^(#(\s|#|$)|\/\/|[-:=+]{3}|((grand |sub)?totals?|sum)(:| \d|$))/i;
+/** One word that was meant as a colour: it has a "#" or a digit, only hex letters, or one letter repeated. */
+const BOTCHED_COLOR = /^(#\w+|[^\s\d]*\d\S*|[a-f]{3,}|(\w)\2+)$/i;
 
 function cellAt({ cells }: Row, column: number | undefined): string {
   return column === undefined ? '' : (cells[column] ?? '');
@@ -45,7 +47,7 @@ function withoutTitles(rows: readonly Row[], columns: Columns): Row[] {
   const rest = rows.slice(leading.length);
   const codeShapes = new Set(rest.map((row) => shapeOf(cellAt(row, columns.code))).filter(Boolean));
   const isFaultyColor = (row: Row): boolean =>
-    /^(#\w+|\S*\d\S*|(\w)\2+)$/.test(cellAt(row, columns.red ?? columns.hex).slice(0, 20)) ||
+    BOTCHED_COLOR.test(cellAt(row, columns.red ?? columns.hex)) ||
     (row.cells.length > 1 && codeShapes.has(shapeOf(cellAt(row, columns.code))));
   return [...leading.filter(isFaultyColor), ...rest];
 }
