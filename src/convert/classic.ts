@@ -1,37 +1,37 @@
-import { EMPTY } from '../pattern/cells';
 import type { Pixels } from '../pattern/geometry';
-import type { Work } from '../pattern/work';
+import { stage, type Work } from '../pattern/work';
+import { chooseInks } from './choose/choose-inks';
 import type { Inks } from './inks';
+import { floydSteinberg } from './match/floyd-steinberg';
+import { ration } from './match/ration';
+import { ALIKE, groupIntoShades } from './match/shades';
+import { sceneOf } from './match/targets';
+import { countInks, missingPieces } from './stock';
 
-/** The nearest colour by √(2Δr² + 4Δg² + 3Δb²), with Floyd–Steinberg dithering. */
-export function* classic({ width, height, data }: Pixels, inks: Inks): Work<Int16Array> {
-  const cells = new Int16Array(width * height).fill(EMPTY);
-  const errors = new Float64Array((width + 2) * (height + 1) * 3);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const cell = y * width + x;
-      if (data[cell * 4 + 3] < 128) continue;
-      const at = (y * (width + 2) + x + 1) * 3;
-      const [r, g, b] = [0, 1, 2].map((c) => Math.min(255, Math.max(0, data[cell * 4 + c] + errors[at + c])));
-      let least = Infinity;
-      inks.colors.forEach((ink, index) => {
-        const distance =
-          2 * (r - ink.r) * (r - ink.r) + 4 * (g - ink.g) * (g - ink.g) + 3 * (b - ink.b) * (b - ink.b);
-        if (distance >= least) return;
-        least = distance;
-        cells[cell] = index;
-      });
-      const ink = inks.colors[cells[cell]];
-      [r - ink.r, g - ink.g, b - ink.b].forEach((difference, c) => {
-        const sixteenth = (difference * (inks.dither / 100)) / 16;
-        const below = at + (width + 2) * 3 + c;
-        errors[at + 3 + c] += 7 * sixteenth;
-        errors[below - 3] += 3 * sixteenth;
-        errors[below] += 5 * sixteenth;
-        errors[below + 3] += sixteenth;
-      });
-    }
-    yield (y + 1) / height;
-  }
+/** The nearest colour by √(2Δr² + 4Δg² + 3Δb²), with Floyd–Steinberg dithering. Auto colours means all. */
+export function* classic(averaged: Pixels, inks: Inks): Work<Int16Array> {
+  const { colors, dither, stock } = inks;
+  const limit = typeof inks.limit === 'number' ? inks.limit : colors.length;
+  const entries = colors.map(({ r, g, b }, index) => ({ r, g, b, index }));
+  const unlimited = floydSteinberg(averaged, entries, dither);
+  if (limit >= colors.length && stock === null) return yield* unlimited;
+
+  const free = yield* stage(0, 0.2, unlimited);
+  const used = countInks(free, colors.length).filter((count) => count > 0).length;
+  if (used <= limit && missingPieces(free, inks) === 0) return free;
+
+  const shaded = yield* stage(0.2, 0.3, groupIntoShades(averaged, ALIKE));
+  const scene = yield* stage(0.3, 0.4, sceneOf(shaded, inks));
+  const chosen = yield* stage(0.4, 0.7, chooseInks(scene, { ...inks, limit }));
+  const cells = yield* stage(
+    0.7,
+    0.9,
+    floydSteinberg(
+      averaged,
+      chosen.map(({ index }) => entries[index]),
+      dither,
+    ),
+  );
+  if (stock) yield* stage(0.9, 1, ration(cells, scene, chosen, stock));
   return cells;
 }

@@ -3,7 +3,7 @@ import { chromaOf, toLab } from './lab';
 import type { Palette, PaletteColor } from './palette';
 
 /** Measured beads and bricks are never quite neutral: LEGO's Black has a chroma of 9. */
-const MAX_NEUTRAL_CHROMA = 10;
+export const MAX_NEUTRAL_CHROMA = 10;
 const MIN_WHITE_LIGHTNESS = 80;
 const MAX_BLACK_LIGHTNESS = 30;
 
