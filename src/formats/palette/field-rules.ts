@@ -52,7 +52,11 @@ const YES_OR_NO = v.pipe(
   v.transform((text) => YES.test(text)),
 );
 
-const CATALOG_ID = v.pipe(v.string(), v.regex(/^-?\d{1,6}$/, "Use the catalogue's number for the colour."));
+const CATALOG_ID = v.pipe(
+  v.string(),
+  v.transform(withoutZeroDecimals),
+  v.regex(/^-?\d{1,6}$/, "Use the catalogue's number for the colour."),
+);
 
 /** Everything that a file may say about a colour besides its code and value. */
 export const OPTIONAL_FIELDS = v.partial(

@@ -11,8 +11,8 @@ function enabledIn({ colors }: PaletteDraft): boolean[] {
 }
 
 test.each(['quantity', 'Qty.', 'In stock', 'Count (pcs)'])('reads "%s" as stock', (heading) => {
-  const { colors } = withColumns(heading, '1200', '1,200', '1.200', '1 200', '1200.0', '0', '');
-  expect(colors.map(({ quantity }) => quantity)).toEqual([1200, 1200, 1200, 1200, 1200, 0, undefined]);
+  const { colors } = withColumns(heading, '1200', '1,200', '1.200', '1 200', '1200.0', '１２００', '0', '');
+  expect(colors.map(({ quantity }) => quantity)).toEqual([1200, 1200, 1200, 1200, 1200, 1200, 0, undefined]);
 });
 
 test('starts anything but a current solid disabled', () => {
@@ -52,7 +52,7 @@ test.each(['enabled', 'Owned'])('takes a blank among the ticks under "%s" for no
 
 test('knows bricks by their ids, and the parts made by their element numbers', () => {
   const headings = 'bricklink_id;rebrickable_id;plate_elements;tile_elements';
-  expect(withColumns(headings, '11;0;302426;', '1;15;302401;307001')).toMatchObject({
+  expect(withColumns(headings, '11;0;302426;', '1;15.0;302401;307001')).toMatchObject({
     craft: 'bricks',
     colors: [
       { ids: { bricklink: '11', rebrickable: '0' }, variants: ['plate'] },

@@ -16,6 +16,8 @@ const REMARK = /^(#(\s|#|$)|\/\/|[-:=+]{3}|((grand |sub)?totals?|sum)(:| \d|$))/
 /** One word that was meant as a colour: it has a "#" or a digit, only hex letters, or one letter repeated. */
 const BOTCHED_COLOR = /^(#\w+|[^\s\d]*\d\S*|[a-f]{3,}|(\w)\2+)$/i;
 
+const FREE_TEXT = ['code', 'name', 'alias'];
+
 function cellAt({ cells }: Row, column: number | undefined): string {
   return column === undefined ? '' : (cells[column] ?? '');
 }
@@ -52,10 +54,17 @@ function withoutTitles(rows: readonly Row[], columns: Columns): Row[] {
   return [...leading.filter(isFaultyColor), ...rest];
 }
 
+/** Chinese and Japanese keyboards type full-width digits and letters. Only free text keeps them. */
+function plainValue(field: string, cell: string): string {
+  return FREE_TEXT.includes(field)
+    ? cell
+    : cell.replace(/[\uff01-\uff5e]+/g, (wide) => wide.normalize('NFKC'));
+}
+
 function colorIn(row: Row, columns: Columns): RawColor {
   const fields: RawColor['fields'] = Object.fromEntries(
     Object.entries(columns).flatMap(([field, column]) =>
-      column === undefined ? [] : [[field, cellAt(row, column)]],
+      column === undefined ? [] : [[field, plainValue(field, cellAt(row, column))]],
     ),
   );
   fields.hex &&= asHex(fields.hex);
