@@ -17,8 +17,8 @@ export interface PrintTools extends LayoutTools {
 const MAX_PAGES = 2000;
 const APP_NAME = 'Pixel Bead Pattern Maker';
 
-/** pdf-lib pauses by itself while it saves, after this many objects. */
-const OBJECTS_PER_PAUSE = 40;
+/** pdf-lib pauses by itself between these stretches of saving. */
+const SAVING_STRETCHES = 6;
 
 function* reporting(fraction: number, steps: Steps): Work<void> {
   do yield fraction;
@@ -57,5 +57,6 @@ export async function writePdf(
   preferences.setDuplex(Duplex.Simplex);
 
   await tools.run(fillDocument(document, pages, tools.font));
-  return document.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_PAUSE });
+  const objectsPerTick = Math.ceil(document.context.largestObjectNumber / SAVING_STRETCHES);
+  return document.save({ useObjectStreams: false, objectsPerTick });
 }

@@ -7,12 +7,12 @@ import { drawNumbers, fittedPitch, plotOf, roomForCells, roomUnder } from '../pa
 import { describeEmptyCells, drawSquares } from '../parts/squares';
 import { describeArea, describePieces } from '../parts/totals';
 
-const TILE: GridSize = { columns: 40, rows: 40 };
+export const STANDARD_TILE: GridSize = { columns: 40, rows: 40 };
 const KEY_ROOM = 120;
 
 export function* standardPages(job: Job): Generator<PagePlan> {
   const { body, options } = job;
-  const tiles = splitIntoTiles(sizeOf(job.pattern.cells), TILE);
+  const tiles = splitIntoTiles(sizeOf(job.pattern.cells), STANDARD_TILE);
   const pitch = fittedPitch(tiles[0], roomForCells(body, KEY_ROOM));
   for (const area of tiles) {
     const chart = chartOfArea(job, area);

@@ -5,8 +5,8 @@ import type { Steps } from '../../pattern/page';
 
 export type Entries = NonNullable<Parameters<PDFContext['stream']>[1]>;
 
-/** Bytes compressed between two pauses; fflate works on no fewer at a time. */
-const CHUNK_BYTES = 8192;
+/** Bytes compressed between two pauses. */
+const CHUNK_BYTES = 4096;
 
 const encoder = new TextEncoder();
 
@@ -19,10 +19,16 @@ export function* writeStream(
 ): Steps {
   const compressed: Uint8Array[] = [];
   const zlib = new Zlib({ level: 1, mem: 1 }, (chunk) => compressed.push(chunk));
+  let waiting = 0;
   for (const piece of pieces) {
     for (let start = 0; start < piece.length; start += CHUNK_BYTES) {
       const chunk = piece.slice(start, start + CHUNK_BYTES);
       zlib.push(typeof chunk === 'string' ? encoder.encode(chunk) : chunk);
+      waiting += chunk.length;
+      if (waiting < CHUNK_BYTES) continue;
+      // Left alone, fflate would save up 96 kB and compress it in one stretch.
+      zlib.flush();
+      waiting = 0;
       yield;
     }
   }
