@@ -58,6 +58,10 @@ function skiaPageCanvas(graphics: Graphics, canvas: SkCanvas, { font, paint }: B
       const pen = stroking(color, width);
       for (const [from, to] of lines) canvas.drawLine(from.x, from.y, to.x, to.y, pen);
     },
+    box(place, fill, { color, width }) {
+      canvas.drawRect(place, filling(fill));
+      canvas.drawRect(place, stroking(color, width));
+    },
     polygon(corners, color) {
       const path = Skia.Path.Polygon([...corners], true);
       canvas.drawPath(path, filling(color));

@@ -50,6 +50,7 @@ export interface PageCanvas {
   /** `start` is the left end of the line, halfway up a capital. */
   text(text: Text, start: Point): void;
   lines(lines: readonly Line[], pen: Pen): void;
+  box(place: Rect, fill: Rgb, outline: Pen): void;
   polygon(corners: readonly Point[], color: Rgb): void;
   /** On white. Without `smooth`, each pixel stays a sharp square. */
   image(pixels: Pixels, place: Rect, smooth: boolean): void;
@@ -59,7 +60,7 @@ export interface PageCanvas {
   /** Centres a label in each cell of the row that has one. */
   labelRow(grid: Grid, row: number, labels: readonly (Text | undefined)[]): void;
   /** Drawing that is the same on every page that passes this key, so a file need hold it only once. */
-  repeated(key: object, drawing: Steps): Steps;
+  repeated(key: object | string, drawing: Steps): Steps;
 }
 
 export interface Page extends Size {

@@ -82,8 +82,7 @@ export async function layOutPages(
     if (index === 0) {
       yield* cover.draw(sheet, map);
     } else {
-      drawHeader(sheet, job, plans[index - 1], map);
-      yield;
+      yield* drawHeader(sheet, job, plans[index - 1], map);
       yield* plans[index - 1].drawBody(sheet);
     }
     drawFooter(sheet, job, index + 1, pageCount);

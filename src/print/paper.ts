@@ -33,6 +33,7 @@ export const GREY = fromHex('#8C8C8C');
 export const LIGHT_GREY = fromHex('#D6D6D6');
 
 export const RULE: Pen = { color: BLACK, width: 0.6 };
+export const THIN_LINE: Pen = { color: GREY, width: 0.4 };
 export const HAIRLINE: Pen = { color: LIGHT_GREY, width: 0.4 };
 
 export const TYPE = {

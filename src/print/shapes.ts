@@ -1,4 +1,4 @@
-import type { Point, Rect, Size } from '../pattern/geometry';
+import type { Rect, Size } from '../pattern/geometry';
 import type { Line } from '../pattern/page';
 
 export function rightOf({ x, width }: Rect): number {
@@ -28,10 +28,6 @@ export function outlineOf({ x, y, width, height }: Rect): Line[] {
     lineFrom(x + width, y + height, -width, 0),
     lineFrom(x, y + height, 0, -height),
   ];
-}
-
-export function cornersOf(rect: Rect): Point[] {
-  return outlineOf(rect).map(([corner]) => corner);
 }
 
 export function pitchToFit(cells: Size, room: Size): number {

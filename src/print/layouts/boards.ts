@@ -2,7 +2,8 @@ import type { Rect } from '../../pattern/geometry';
 import type { Steps } from '../../pattern/page';
 import { counted } from '../../pattern/wording';
 import type { Job, PagePlan } from '../job';
-import { drawKey, type KeyShape } from '../parts/key';
+import { drawKey } from '../parts/key';
+import { type KeyShape } from '../parts/key-shape';
 import { noteOf } from '../parts/margins';
 import { drawPageKey, keyPages, pageKeyShape, pageKeyShapes } from '../parts/page-key';
 import { drawRuler, RULER_HEIGHT } from '../parts/ruler';
@@ -28,7 +29,9 @@ function roomForKey(job: Job, plot: Plot): Rect {
 
 function* drawScales(sheet: Sheet, job: Job, plot: Plot): Steps {
   yield* drawNumbers(sheet, plot, plot.grid.pitch < ROOMY_PITCH ? SPARSE_NUMBERS : 1, GUIDE_EVERY);
-  if (isActualSize(job)) drawRuler(sheet, job.options.units, roomUnder(plot, job.body));
+  if (!isActualSize(job)) return;
+  const room = roomUnder(plot, job.body);
+  yield* sheet.repeated(`ruler at ${room.y}`, drawRuler(sheet, job.options.units, room));
 }
 
 function* drawBareBoard(sheet: Sheet, job: Job, plot: Plot): Steps {

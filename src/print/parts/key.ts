@@ -5,19 +5,12 @@ import type { Steps } from '../../pattern/page';
 import { colorName } from '../../pattern/palette';
 import { capitalized, withThousands } from '../../pattern/wording';
 import type { Job } from '../job';
-import { BLACK, DARK_GREY, GREY, HAIRLINE, RULE, WHITE } from '../paper';
-import { bottomOf, cornersOf, lineFrom, outlineOf, rightOf } from '../shapes';
+import { BLACK, DARK_GREY, HAIRLINE, RULE, THIN_LINE, WHITE } from '../paper';
+import { bottomOf, lineFrom, rightOf } from '../shapes';
 import type { Sheet, TextStyle } from '../sheet';
 import { inkOn, LABEL_WIDTH } from './cells';
+import type { KeyShape } from './key-shape';
 import { packNoun } from './totals';
-
-/** How a colour key is set. Its colours run down each block, and then on to the next. */
-export interface KeyShape {
-  blocks: number;
-  rowHeight: number;
-  names: boolean;
-  packs: boolean;
-}
 
 interface Column {
   heading: string;
@@ -40,19 +33,6 @@ const CODE_SHARE = { min: 0.16, max: 0.5 };
 const SMALLEST_NAME = 5;
 /** In the fullest key, headings are narrowed to leave room for the names. */
 const CROWDED_HEADING_SCALE = 0.68;
-
-/** Some makers give their colours only a code. */
-export function hasNames(chart: readonly ColorCount[]): boolean {
-  return chart.some(({ color }) => colorName(color) !== '');
-}
-
-export function keyHeight(colorCount: number, { blocks, rowHeight }: KeyShape): number {
-  return (Math.ceil(colorCount / blocks) + 1) * rowHeight;
-}
-
-export function keyCapacity(height: number, { blocks, rowHeight }: KeyShape): number {
-  return blocks * (Math.floor(height / rowHeight) - 1);
-}
 
 function columnsOf(sheet: Sheet, job: Job, chart: ColorCount[], shape: KeyShape, width: number): Column[] {
   const { rowHeight } = shape;
@@ -97,9 +77,7 @@ function drawSwatch(sheet: Sheet, { options }: Job, { index, color }: ColorCount
   const place = { x: row.x, y: row.y + (row.height - height) / 2, width, height };
   const fills = options.layout === 'stitch' && options.blackAndWhite ? [WHITE, color] : [color];
   fills.forEach((fill, step) => {
-    const box = { ...place, x: place.x + step * width };
-    sheet.polygon(cornersOf(box), fill);
-    sheet.lines(outlineOf(box), { ...HAIRLINE, color: GREY });
+    sheet.box({ ...place, x: place.x + step * width }, fill, THIN_LINE);
   });
   const label = sheet.labels[index];
   const needsExplaining = options.layout === 'stitch' || (options.showCodes && label !== color.code);

@@ -1,3 +1,4 @@
+import type { Steps } from '../../pattern/page';
 import type { Job, PageMap, PagePlan } from '../job';
 import { MARGIN, PAPER, TYPE } from '../paper';
 import { rightOf } from '../shapes';
@@ -14,7 +15,7 @@ export function noteOf(...remarks: (string | false)[]): string {
   return remarks.filter(Boolean).join(SEPARATOR);
 }
 
-export function drawHeader(sheet: Sheet, job: Job, { heading, note, area }: PagePlan, map: PageMap): void {
+export function* drawHeader(sheet: Sheet, job: Job, { heading, note, area }: PagePlan, map: PageMap): Steps {
   const { x, width } = job.body;
   const maxWidth = width - LOCATOR.width - TYPE.note.size;
   sheet.write(heading, { x, y: LINES.heading }, { ...TYPE.heading, maxWidth });
@@ -25,7 +26,7 @@ export function drawHeader(sheet: Sheet, job: Job, { heading, note, area }: Page
     { x, y: LINES.neighbours },
     { ...TYPE.note, maxWidth },
   );
-  drawLocator(sheet, job, map, area);
+  yield* drawLocator(sheet, job, map, area);
 }
 
 export function drawFooter(sheet: Sheet, { pattern, options, body }: Job, page: number, pages: number): void {

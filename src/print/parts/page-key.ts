@@ -3,7 +3,8 @@ import type { Rect } from '../../pattern/geometry';
 import type { Steps } from '../../pattern/page';
 import type { Job, PagePlan } from '../job';
 import type { Sheet } from '../sheet';
-import { drawKey, hasNames, keyCapacity, keyHeight, type KeyShape } from './key';
+import { drawKey } from './key';
+import { hasNames, keyCapacity, keyHeight, type KeyShape } from './key-shape';
 import { drawTotal, TOTAL_HEIGHT } from './totals';
 
 /** For the key under a chart, from the most to the least generous. */

@@ -2,8 +2,8 @@ import { areaOf } from '../../pattern/cells';
 import { centerOf, contains, type Point, type Rect, type Size } from '../../pattern/geometry';
 import { placeOf, type Grid, type Steps } from '../../pattern/page';
 import type { Job, PageMap } from '../job';
-import { BLACK, DARK_GREY, GREY, HAIRLINE, MARGIN, WHITE } from '../paper';
-import { bottomOf, cornersOf, lineFrom, pitchToFit, rightOf } from '../shapes';
+import { BLACK, DARK_GREY, MARGIN, THIN_LINE, WHITE } from '../paper';
+import { bottomOf, lineFrom, pitchToFit, rightOf } from '../shapes';
 import type { Sheet } from '../sheet';
 import { drawFlat } from './picture';
 
@@ -15,7 +15,7 @@ const NUMBER_SIZE = { min: 3.5, max: 11 };
 const NUMBER_SHARE = 0.75;
 
 /** The lines that cut the pattern into its parts. */
-function drawCuts(sheet: Sheet, whole: Rect, map: PageMap, grid: Grid, color = GREY): void {
+function* drawCuts(sheet: Sheet, whole: Rect, map: PageMap, grid: Grid): Steps {
   const parts = Array.from(map.keys());
   const place = placeOf(grid, whole);
   const columns = new Set([0, whole.width, ...parts.map(({ x }) => x), ...parts.map(rightOf)]);
@@ -24,13 +24,14 @@ function drawCuts(sheet: Sheet, whole: Rect, map: PageMap, grid: Grid, color = G
     ...Array.from(columns, (x) => lineFrom(place.x + x * grid.pitch, place.y, 0, place.height)),
     ...Array.from(rows, (y) => lineFrom(place.x, place.y + y * grid.pitch, place.width, 0)),
   ];
-  sheet.lines(cuts, { ...HAIRLINE, color });
+  sheet.lines(cuts, { ...THIN_LINE, color: DARK_GREY });
+  yield;
 }
 
 /** The pattern, faded, with the number of each part's page. */
 export function* drawPageMap(sheet: Sheet, { pattern }: Job, map: PageMap, grid: Grid): Steps {
   yield* drawFlat(sheet, pattern, grid, WHITE, MAP_FADE);
-  drawCuts(sheet, areaOf(pattern.cells), map, grid, DARK_GREY);
+  yield* drawCuts(sheet, areaOf(pattern.cells), map, grid);
   for (const [part, page] of map) {
     const place = placeOf(grid, part);
     const fitting = NUMBER_SHARE * pitchToFit({ width: sheet.textWidth(String(page)), height: 1 }, place);
@@ -42,12 +43,12 @@ export function* drawPageMap(sheet: Sheet, { pattern }: Job, map: PageMap, grid:
 }
 
 /** A small plan of the whole in the top right corner, with this page's part filled in. */
-export function drawLocator(sheet: Sheet, { pattern, body }: Job, map: PageMap, area: Rect): void {
+export function* drawLocator(sheet: Sheet, { pattern, body }: Job, map: PageMap, area: Rect): Steps {
   const whole = areaOf(pattern.cells);
   const pitch = pitchToFit(whole, LOCATOR);
   const grid = { x: rightOf(body) - whole.width * pitch, y: MARGIN, pitch };
-  drawCuts(sheet, whole, map, grid);
-  sheet.polygon(cornersOf(placeOf(grid, area)), DARK_GREY);
+  yield* sheet.repeated(map, drawCuts(sheet, whole, map, grid));
+  sheet.fillCells(grid, [area], DARK_GREY);
 }
 
 /** For example ["→ page 3", "↓ page 5"]. */

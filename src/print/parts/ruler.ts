@@ -1,5 +1,6 @@
 import type { Rect } from '../../pattern/geometry';
 import { MM_PER_UNIT, type Units } from '../../pattern/material';
+import type { Steps } from '../../pattern/page';
 import { POINTS_PER_MM, RULE, TYPE } from '../paper';
 import { lineFrom } from '../shapes';
 import type { Sheet } from '../sheet';
@@ -15,7 +16,7 @@ const NUMBER_SIZE = 6;
 const ADVICE_GAP = 14;
 
 /** A true-size ruler at the top of `room`, to check that the printer has not scaled the page. */
-export function drawRuler(sheet: Sheet, units: Units, room: Rect): void {
+export function* drawRuler(sheet: Sheet, units: Units, room: Rect): Steps {
   const { length, divisions } = SCALES[units];
   const unit = MM_PER_UNIT[units] * POINTS_PER_MM;
   const left = room.x + NUMBER_SIZE / 2;
@@ -25,6 +26,7 @@ export function drawRuler(sheet: Sheet, units: Units, room: Rect): void {
     return lineFrom(left + (tick * unit) / divisions, room.y, 0, height);
   });
   sheet.lines([lineFrom(left, room.y, length * unit, 0), ...ticks], { ...RULE, width: 0.4 });
+  yield;
 
   const y = room.y + TICK.whole + NUMBER_SIZE - 1;
   for (let mark = 0; mark <= length; mark++) {

@@ -15,8 +15,9 @@ export function rounded(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
+/** To a hundredth of a point, which is 0.004 mm. */
 export function point({ x, y }: Point): string {
-  return `${rounded(x)} ${rounded(y)}`;
+  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
 /** Greys are written as such, so that a printer makes them from black ink alone. */
@@ -38,6 +39,10 @@ function inCells(grid: Grid, operators: string): string {
 export function linesOperators(lines: readonly Line[], pen: Pen): string {
   if (lines.length === 0) return '';
   return `${strokeWith(pen)} 2 J ${lines.map(([from, to]) => `${point(from)} m ${point(to)} l`).join(' ')} S`;
+}
+
+export function boxOperators(place: Rect, fill: Rgb, outline: Pen): string {
+  return `${strokeWith(outline)} ${fillColor(fill)} ${point(place)} ${rounded(place.width)} ${rounded(place.height)} re B`;
 }
 
 export function polygonOperators(corners: readonly Point[], color: Rgb): string {

@@ -3,6 +3,7 @@ import type { Page, PageCanvas, Steps } from '../../pattern/page';
 import type { PdfFont } from './font';
 import { labelRowWriter } from './label-rows';
 import {
+  boxOperators,
   fillOperators,
   FONT_KEY,
   imageOperators,
@@ -23,7 +24,7 @@ interface Content {
 export function pageWriter(document: PDFDocument, font: PdfFont): (page: Page) => Steps {
   const { context } = document;
   const labelOperators = labelRowWriter(font);
-  const stored = new Map<object, PDFRef>();
+  const stored = new Map<object | string, PDFRef>();
   const unwrittenImages: Steps[] = [];
   let content: Content;
   let pageBox: number[];
@@ -42,7 +43,7 @@ export function pageWriter(document: PDFDocument, font: PdfFont): (page: Page) =
     return { Font: { [FONT_KEY]: font.ref }, XObject: content.objects };
   }
 
-  function refFor(key: object): { ref: PDFRef; isNew: boolean } {
+  function refFor(key: object | string): { ref: PDFRef; isNew: boolean } {
     const known = stored.get(key);
     const ref = known ?? context.nextRef();
     stored.set(key, ref);
@@ -62,6 +63,7 @@ export function pageWriter(document: PDFDocument, font: PdfFont): (page: Page) =
     textWidth: (text) => font.widthOf(text),
     text: (text, start) => add(textOperators(font, text, start)),
     lines: (lines, pen) => add(linesOperators(lines, pen)),
+    box: (place, fill, outline) => add(boxOperators(place, fill, outline)),
     polygon: (corners, color) => add(polygonOperators(corners, color)),
     fillCells: (grid, blocks, color) => add(fillOperators(grid, blocks, color)),
     markCells: (grid, cells, mark) => add(markOperators(grid, cells, mark)),

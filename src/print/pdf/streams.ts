@@ -18,7 +18,7 @@ export function* writeStream(
   entries: Entries = {},
 ): Steps {
   const compressed: Uint8Array[] = [];
-  const zlib = new Zlib({ level: 1, mem: 1 }, (chunk) => compressed.push(chunk));
+  const zlib = new Zlib({ level: 3, mem: 1 }, (chunk) => compressed.push(chunk));
   let waiting = 0;
   for (const piece of pieces) {
     for (let start = 0; start < piece.length; start += CHUNK_BYTES) {
