@@ -1,25 +1,25 @@
 import type { Rect } from '../pattern/geometry';
 import { orientRect } from '../pattern/orientation';
 import type { Recipe } from '../pattern/recipe';
-import type { Work } from '../pattern/work';
+import { stage, type Work } from '../pattern/work';
+import { cutOut } from './background/cut-out';
 import type { LoadedPicture } from './load-picture';
-import { HALF_ALPHA } from './picture/bitmap';
-import { inSteps } from './picture/in-steps';
+import { creeping } from './picture/in-steps';
+import { levelWithin } from './picture/levels';
+import { insideMargins } from './picture/margins';
+import { fromLayer, pixelsAround } from './picture/rects';
 
-/** What "trim empty margins" keeps, in the oriented picture. Null if nothing is left. */
-export function* contentBounds(picture: LoadedPicture, recipe: Recipe): Work<Rect | null> {
-  const { width, height, words } = picture.levels[0];
-  let [left, top, right, bottom] = [width, height, 0, 0];
-  yield* inSteps(height, width, (y) => {
-    for (let x = 0; x < width; x++) {
-      if (words[y * width + x] >>> 24 < HALF_ALPHA) continue;
-      left = Math.min(left, x);
-      right = Math.max(right, x + 1);
-      top = Math.min(top, y);
-      bottom = y + 1;
-    }
-  });
-  if (right === 0) return null;
-  const bounds = { x: left, y: top, width: right - left, height: bottom - top };
-  return orientRect(bounds, picture.facts, recipe.framing.orientation);
+const MAX_PIXELS = 1_100_000;
+const TYPICAL_PAUSES = 20;
+
+/** What "trim empty margins" keeps, in the oriented picture and in whole sprite pixels. Null if nothing is left. */
+export function* contentBounds(picture: LoadedPicture, { adjustments, framing }: Recipe): Work<Rect | null> {
+  const { facts, levels, sprite } = picture;
+  const whole = sprite ?? levelWithin(levels, MAX_PIXELS);
+  const cutting = cutOut(picture, whole, whole.area, adjustments.background);
+  const layer = yield* stage(0, 0.5, creeping(TYPICAL_PAUSES, cutting));
+  const inside = yield* stage(0.5, 1, insideMargins(layer));
+  if (!inside) return null;
+  const bounds = fromLayer(inside, layer);
+  return orientRect(sprite ? bounds : pixelsAround(bounds, 0, facts), facts, framing.orientation);
 }

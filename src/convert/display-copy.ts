@@ -1,15 +1,12 @@
-import type { Pixels, Size } from '../pattern/geometry';
+import type { Pixels } from '../pattern/geometry';
 import type { Work } from '../pattern/work';
 import type { LoadedPicture } from './load-picture';
 import { blankBitmap, toPixels, type Bitmap } from './picture/bitmap';
 import { inSteps } from './picture/in-steps';
+import { longSide } from './picture/rects';
 
 const MAX_SIDE = 2048;
 const MIN_SIDE = 768;
-
-function longSide({ width, height }: Size): number {
-  return Math.max(width, height);
-}
 
 function* enlarged(small: Bitmap, factor: number): Work<Bitmap> {
   const large = blankBitmap(small.width * factor, small.height * factor);

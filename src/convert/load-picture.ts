@@ -1,21 +1,52 @@
-import { boundsOf, type Pixels } from '../pattern/geometry';
-import type { PictureFacts } from '../pattern/picture';
-import type { Work } from '../pattern/work';
+import { boundsOf, type Pixels, type Rect } from '../pattern/geometry';
+import type { PictureFacts, SpriteGrid } from '../pattern/picture';
+import { spriteExceedsLimits } from '../pattern/recipe';
+import { stage, type Work } from '../pattern/work';
+import { recognise } from './automatic/recognise';
+import type { Mask } from './background/mask';
 import { toBitmap, type Bitmap } from './picture/bitmap';
+import { creeping } from './picture/in-steps';
 import { shrunkLevels, type Level } from './picture/levels';
+import { insideMargins } from './picture/margins';
 import { Memo } from './picture/memo';
+import { fromLayer, type Placement } from './picture/rects';
+import type { Sprite } from './pixel-art/find-sprite';
 
 /** A picture ready for any number of conversions. Only `facts` is for use outside the engine. */
 export interface LoadedPicture {
   facts: PictureFacts;
   levels: readonly Level[];
-  sourceCells: Memo<Bitmap>;
+  /** Null unless the picture is pixel art. */
+  sprite: Sprite | null;
+  memos: { cells: Memo<Bitmap>; mask: Memo<Mask>; artistColors: Memo<number[]> };
+}
+
+/** The preview and a thumbnail for each method, twice over. */
+const REMEMBERED_CELLS = 10;
+const TYPICAL_PAUSES = 60;
+
+function gridOf(placement: Placement, part: Rect = boundsOf(placement)): SpriteGrid {
+  return { ...fromLayer(part, placement), columns: part.width, rows: part.height };
+}
+
+/** Margins are kept unless only they put the sprite past the size limits, as in a screenshot. */
+function* startingGrid(sprite: Sprite): Work<SpriteGrid> {
+  const whole = gridOf(sprite);
+  if (!spriteExceedsLimits(whole)) return whole;
+  const parts = [(yield* insideMargins(sprite)) ?? sprite.subject, sprite.subject];
+  return parts.map((part) => gridOf(sprite, part)).find((grid) => !spriteExceedsLimits(grid)) ?? whole;
 }
 
 /** Keeps a reference to `pixels`, which must not change afterwards. */
 export function* loadPicture(pixels: Pixels): Work<LoadedPicture> {
   const { width, height } = pixels;
-  const levels = yield* shrunkLevels(toBitmap(pixels));
-  const grid = { ...boundsOf(pixels), columns: width, rows: height };
-  return { facts: { width, height, kind: 'photo', grid }, levels, sourceCells: new Memo(8) };
+  const levels = yield* stage(0, 0.7, shrunkLevels(toBitmap(pixels)));
+  const { kind, sprite } = yield* stage(0.7, 0.95, creeping(TYPICAL_PAUSES, recognise(levels)));
+  const grid = sprite ? yield* stage(0.95, 1, startingGrid(sprite)) : gridOf(levels[0]);
+  return {
+    facts: { width, height, kind, grid },
+    levels,
+    sprite,
+    memos: { cells: new Memo(REMEMBERED_CELLS), mask: new Memo(2), artistColors: new Memo(1) },
+  };
 }

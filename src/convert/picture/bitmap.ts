@@ -1,11 +1,14 @@
-import type { Pixels, Size } from '../../pattern/geometry';
-
-/** Below this alpha a pixel counts as transparent. */
-export const HALF_ALPHA = 128;
+import type { Pixels, Rect, Size } from '../../pattern/geometry';
 
 /** A picture with one integer per pixel: red in the lowest byte, then green, blue and alpha. */
 export interface Bitmap extends Size {
   words: Int32Array;
+}
+
+/** A bitmap that stands for the picture, such as a shrunk copy or a recovered sprite. */
+export interface Layer extends Bitmap {
+  /** The rectangle of the unrotated picture that its pixels fill. */
+  area: Rect;
 }
 
 export function blankBitmap(width: number, height: number): Bitmap {
@@ -29,3 +32,6 @@ const ROUNDING = 0.5 + 1e-7;
 export function packWord(r: number, g: number, b: number, alpha: number): number {
   return (r + ROUNDING) | ((g + ROUNDING) << 8) | ((b + ROUNDING) << 16) | ((alpha + ROUNDING) << 24);
 }
+
+/** Soft edges have in-between pixels from anti-aliasing or JPEG. With hard ones, every pixel is meant. */
+export type Edges = 'hard' | 'soft';

@@ -1,9 +1,10 @@
+import { boundsOf } from '../../pattern/geometry';
 import { stage, type Work } from '../../pattern/work';
-import { blankBitmap, packWord, type Bitmap } from './bitmap';
+import { blankBitmap, packWord, type Bitmap, type Layer } from './bitmap';
 import { inSteps } from './in-steps';
 
 /** A copy of the picture in which one pixel stands for `scale` × `scale` of the original's. */
-export interface Level extends Bitmap {
+export interface Level extends Layer {
   scale: number;
 }
 
@@ -41,9 +42,13 @@ function halveRow({ width, height, words }: Bitmap, half: Bitmap, y: number): vo
   }
 }
 
+function asLevel(bitmap: Bitmap, scale: number): Level {
+  return { ...bitmap, scale, area: boundsOf({ width: bitmap.width * scale, height: bitmap.height * scale }) };
+}
+
 /** The picture and its box-shrunk copies, each half as wide as the one before. */
 export function* shrunkLevels(original: Bitmap): Work<Level[]> {
-  const levels: Level[] = [{ ...original, scale: 1 }];
+  const levels: Level[] = [asLevel(original, 1)];
   for (;;) {
     const level = levels[levels.length - 1];
     if (level.words.length <= SMALLEST_LEVEL_PIXELS) return levels;
@@ -51,7 +56,7 @@ export function* shrunkLevels(original: Bitmap): Work<Level[]> {
     const remaining = 1 / (level.scale * level.scale);
     const halving = inSteps(half.height, 2 * level.width, (y) => halveRow(level, half, y));
     yield* stage(1 - remaining, 1 - remaining / 4, halving);
-    levels.push({ ...half, scale: 2 * level.scale });
+    levels.push(asLevel(half, 2 * level.scale));
   }
 }
 

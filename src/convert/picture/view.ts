@@ -1,7 +1,8 @@
 import type { GridSize } from '../../pattern/cells';
-import type { Rect, Size } from '../../pattern/geometry';
-import type { Bitmap } from './bitmap';
+import { boundsOf, type Rect, type Size } from '../../pattern/geometry';
+import type { Bitmap, Layer } from './bitmap';
 import type { Level } from './levels';
+import { toLayer } from './rects';
 
 /** The cells of a pattern, laid over a rectangle of the unrotated picture. */
 export interface Frame extends Rect, GridSize {}
@@ -24,12 +25,14 @@ export function levelFor(levels: readonly Level[], frame: Frame, maxPixels: numb
   return fine.find(({ scale }) => area / (scale * scale) <= maxPixels) ?? fine[fine.length - 1];
 }
 
-export function viewOf(level: Level, frame: Frame, picture: Size): View {
-  const { scale } = level;
-  const { x, y, width, height } = frame;
+export function viewOf(layer: Layer, frame: Frame, picture: Size): View {
+  const whole = toLayer(boundsOf(picture), layer);
   return {
-    bitmap: level,
-    frame: { ...frame, x: x / scale, y: y / scale, width: width / scale, height: height / scale },
-    extent: { width: picture.width / scale, height: picture.height / scale },
+    bitmap: layer,
+    frame: { ...frame, ...toLayer(frame, layer) },
+    extent: {
+      width: Math.min(layer.width, whole.x + whole.width),
+      height: Math.min(layer.height, whole.y + whole.height),
+    },
   };
 }
