@@ -1,5 +1,8 @@
 import type { Pixels, Rect, Size } from '../../pattern/geometry';
 
+/** A pixel with less alpha than this is transparent. */
+export const HALF_ALPHA = 128;
+
 /** A picture with one integer per pixel: red in the lowest byte, then green, blue and alpha. */
 export interface Bitmap extends Size {
   words: Int32Array;
