@@ -8,7 +8,7 @@ import { drawFacts, FACTS_HEIGHT } from '../parts/facts';
 import { drawKey } from '../parts/key';
 import { hasNames, keyHeight, type KeyShape } from '../parts/key-shape';
 import { keyPages } from '../parts/page-key';
-import { drawPageMap } from '../parts/page-map';
+import { drawPageMap, MAP_OVERHANG } from '../parts/page-map';
 import { drawPicture } from '../parts/picture';
 import { describePieces, drawTotal, TOTAL_HEIGHT } from '../parts/totals';
 import { below, bottomOf, pitchToFit, rightOf } from '../shapes';
@@ -57,7 +57,7 @@ function overviewGrids(whole: Rect, room: Rect): { picture: Grid; map: Grid } {
   const pitch = pitchToFit(whole, { width: width - GAP - MAP_WIDTH.min, height });
   const mapX = x + Math.max(NARROWEST_PICTURE, whole.width * pitch) + GAP;
   const mapRoom = {
-    width: Math.min(MAP_WIDTH.max, rightOf(room) - mapX),
+    width: Math.min(MAP_WIDTH.max, rightOf(room) - mapX - MAP_OVERHANG),
     height: Math.min(MAP_HEIGHT, height),
   };
   return { picture: { x, y, pitch }, map: { x: mapX, y, pitch: pitchToFit(whole, mapRoom) } };

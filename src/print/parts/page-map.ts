@@ -9,8 +9,12 @@ import { drawFlat } from './picture';
 
 export const LOCATOR: Size = { width: 72, height: 42 };
 
+/** Room to leave on the map's right, for the numbers of parts too narrow to hold them. */
+export const MAP_OVERHANG = 14;
+
 const MAP_FADE = 0.68;
-const NUMBER_SIZE = { min: 3.5, max: 11 };
+const NUMBER_SIZE = { min: 3.5, max: 9 };
+const NUMBER_PADDING = 2;
 /** How much of its part a page number may fill. */
 const NUMBER_SHARE = 0.75;
 
@@ -28,16 +32,26 @@ function* drawCuts(sheet: Sheet, whole: Rect, map: PageMap, grid: Grid): Steps {
   yield;
 }
 
+/** In the middle of its part, or just outside a sliver along the right or bottom edge. */
+function drawPageNumber(sheet: Sheet, number: string, place: Rect, size: number): void {
+  const width = sheet.textWidth(number) * size + NUMBER_PADDING;
+  const height = size + NUMBER_PADDING;
+  const center = centerOf(place);
+  const x = width > place.width ? rightOf(place) + width / 2 : center.x;
+  const y = size > place.height ? bottomOf(place) + height / 2 : center.y;
+  sheet.write(number, { x, y }, { size, color: BLACK, align: 'center' });
+}
+
 /** The pattern, faded, with the number of each part's page. */
 export function* drawPageMap(sheet: Sheet, { pattern }: Job, map: PageMap, grid: Grid): Steps {
   yield* drawFlat(sheet, pattern, grid, WHITE, MAP_FADE);
   yield* drawCuts(sheet, areaOf(pattern.cells), map, grid);
+  const parts = Array.from(map.keys(), (part) => placeOf(grid, part));
+  const widestNumber = { width: sheet.textWidth(String(Math.max(0, ...map.values()))), height: 1 };
+  const fitting = NUMBER_SHARE * Math.max(0, ...parts.map((place) => pitchToFit(widestNumber, place)));
+  if (fitting < NUMBER_SIZE.min) return;
   for (const [part, page] of map) {
-    const place = placeOf(grid, part);
-    const fitting = NUMBER_SHARE * pitchToFit({ width: sheet.textWidth(String(page)), height: 1 }, place);
-    const size = Math.min(NUMBER_SIZE.max, fitting);
-    if (size >= NUMBER_SIZE.min)
-      sheet.write(String(page), centerOf(place), { size, color: BLACK, align: 'center' });
+    drawPageNumber(sheet, String(page), placeOf(grid, part), Math.min(NUMBER_SIZE.max, fitting));
     yield;
   }
 }

@@ -16,8 +16,8 @@ const GROUND = fromHex('#DEDBD4');
 /** In points. In smaller cells a bead's hole or a stitch's arms would only muddy the colour. */
 const MIN_DETAILED_PITCH = 4;
 
-/** How much of the ground shows between round pieces. */
-const GAP_FADE = 0.4;
+/** In points. Between smaller pieces the ground takes on their colour, or the picture would look washed out. */
+const BARE_GROUND_PITCH = 13;
 
 const DOT_LOOKS: Record<Craft['dot'], (color: Rgb) => CellLook> = {
   bead: (color) => ({ marks: [disc(1, color), disc(0.34, mixed(color, BLACK, 0.3))] }),
@@ -65,8 +65,9 @@ export function* drawFlat(sheet: Sheet, pattern: Pattern, grid: Grid, ground: Rg
 export function* drawPicture(sheet: Sheet, { pattern, craft }: Job, grid: Grid): Steps {
   const { cells, colors, style } = pattern;
   const detailed = grid.pitch >= MIN_DETAILED_PITCH;
-  // Under squares this hides the seams that viewers leave; under dots and crosses it keeps the colours rich.
-  yield* drawFlat(sheet, pattern, grid, GROUND, detailed && style !== 'pixels' ? GAP_FADE : 0);
+  const fade = detailed && style !== 'pixels' ? Math.min(1, grid.pitch / BARE_GROUND_PITCH) : 0;
+  // Under squares too, since it hides the seams that viewers leave between them.
+  yield* drawFlat(sheet, pattern, grid, GROUND, fade);
   if (detailed) {
     yield* paintCells(sheet, grid, cells, (value) =>
       value === EMPTY ? {} : lookOf(colors[value], style, craft),

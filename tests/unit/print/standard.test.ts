@@ -32,6 +32,11 @@ describe('the standard layout', () => {
     expect(pages[2].text).toContain('Columns 41–60, rows 1–40');
   });
 
+  it('numbers every page on the map, however little it holds', async () => {
+    const [cover] = await readPdf(await print(speckled(81, 41, 5)));
+    expect(cover.text).toContain('Page map 2 3 4 5 6 7');
+  });
+
   it('prints any cells where their numbers say they are', () =>
     fc.assert(
       fc.asyncProperty(
