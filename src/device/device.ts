@@ -33,20 +33,25 @@ export interface Pictures {
   openSystemSettings?(): Promise<void>;
 }
 
-export const FOLDERS = ['templates', 'palettes', 'pictures', 'desks'] as const;
-export type Folder = (typeof FOLDERS)[number];
+export const STORAGE_DIRECTORIES = ['templates', 'palettes', 'pictures', 'sessions'] as const;
+export type StorageDirectory = (typeof STORAGE_DIRECTORIES)[number];
 
 /** Files that never change once they are added. */
 export interface FileStore {
-  list(folder: Folder): Promise<string[]>;
-  readText(folder: Folder, name: string): Promise<string>;
-  readBytes(folder: Folder, name: string): Promise<Uint8Array>;
+  list(directory: StorageDirectory): Promise<string[]>;
+  readText(directory: StorageDirectory, name: string): Promise<string>;
+  readBytes(directory: StorageDirectory, name: string): Promise<Uint8Array>;
   /**
    * Adds the whole file or nothing, and then removes `replaces`.
    * Resolves to false, having changed nothing, when the name is taken or `replaces` is gone.
    */
-  add(folder: Folder, name: string, contents: string | Uint8Array, replaces?: string): Promise<boolean>;
-  remove(folder: Folder, name: string): Promise<void>;
+  add(
+    directory: StorageDirectory,
+    name: string,
+    contents: string | Uint8Array,
+    replaces?: string,
+  ): Promise<boolean>;
+  remove(directory: StorageDirectory, name: string): Promise<void>;
   /** Where the platform may otherwise clear storage by itself. */
   askToPersist?(): void;
 }

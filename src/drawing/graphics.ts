@@ -1,5 +1,4 @@
 import type * as SkiaLibrary from '@shopify/react-native-skia';
-import type { SkCanvas, SkImage, SkTypeface } from '@shopify/react-native-skia';
 import type { Pixels, Size } from '../pattern/geometry';
 
 export type SkiaApi = Pick<
@@ -10,7 +9,7 @@ export type SkiaApi = Pick<
 /** Handed to drawing code, because in a browser Skia cannot be imported until its engine has downloaded. */
 export interface Graphics extends SkiaApi {
   /** DejaVu Sans, the font of the printed charts. */
-  typeface: SkTypeface;
+  typeface: SkiaLibrary.SkTypeface;
 }
 
 export function makeGraphics<Library extends SkiaApi>(
@@ -26,7 +25,7 @@ export function makeGraphics<Library extends SkiaApi>(
 export function imageFromPixels(
   { Skia, AlphaType, ColorType }: Graphics,
   { width, height, data }: Pixels,
-): SkImage {
+): SkiaLibrary.SkImage {
   const layout = { width, height, alphaType: AlphaType.Unpremul, colorType: ColorType.RGBA_8888 };
   const image = Skia.Image.MakeImage(layout, Skia.Data.fromBytes(data), width * 4);
   if (!image) throw new Error('There is not enough memory to draw this.');
@@ -37,7 +36,7 @@ export function imageFromPixels(
 export function drawPixels(
   graphics: Graphics,
   { width, height }: Size,
-  draw: (canvas: SkCanvas) => void,
+  draw: (canvas: SkiaLibrary.SkCanvas) => void,
 ): Pixels {
   const { Skia, AlphaType, ColorType } = graphics;
   const surface = Skia.Surface.Make(width, height);

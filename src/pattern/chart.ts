@@ -1,6 +1,8 @@
-import { countCells } from './cells';
+import { countCells, type GridSize } from './cells';
+import { craftOf, type Material } from './material';
 import type { PaletteColor } from './palette';
 import type { Pattern } from './pattern';
+import { COLORS, counted } from './wording';
 
 export interface ColorCount {
   /** The colour's place in the pattern's `colors`. */
@@ -23,4 +25,13 @@ export function chartOf(
 
 export function totalOf(chart: readonly { count: number }[]): number {
   return chart.reduce((total, { count }) => total + count, 0);
+}
+
+/** For example "58 × 39 · 2,262 beads · 18 colours". */
+export function describeChart(
+  { columns, rows }: GridSize,
+  chart: readonly ColorCount[],
+  material: Material,
+): string {
+  return `${columns} × ${rows} · ${counted(totalOf(chart), craftOf(material).piece)} · ${counted(chart.length, COLORS)}`;
 }

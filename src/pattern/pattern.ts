@@ -28,3 +28,20 @@ export function tidyName(text: string, fallback: string): string {
 export function nameFromFile(fileName: string, fallback: string): string {
   return tidyName(fileName.replace(/\.[^.]*$/, ''), fallback);
 }
+
+/** For example "Fox (copy)", with the name cut to make room. */
+export function withSuffix(name: string, suffix: string): string {
+  const ending = ` (${suffix})`;
+  return shortened(name, MAX_NAME_LENGTH - ending.length) + ending;
+}
+
+export function isSameName(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
+export function unusedName(name: string, taken: readonly { name: string }[]): string {
+  for (let number = 1; ; number++) {
+    const candidate = number === 1 ? name : withSuffix(name, String(number));
+    if (!taken.some((other) => isSameName(other.name, candidate))) return candidate;
+  }
+}

@@ -3,7 +3,7 @@ import { chartOf } from './chart';
 import type { Point, Rect } from './geometry';
 import type { Pattern } from './pattern';
 import { cachedByRow } from './row-cache';
-import type { BuildPlace, Handiwork } from './template';
+import type { BuildPosition, GridState } from './template';
 
 /** Something to place in one go: the filled cells of an area, or only those of one colour. */
 export interface Task {
@@ -23,7 +23,7 @@ export interface Progress {
 const filledInRow = cachedByRow((row) => row.filter((cell) => cell !== EMPTY).length);
 const tickedInRow = cachedByRow((row) => row.filter(Boolean).length);
 
-export function progressOf({ cells, done }: Handiwork): Progress {
+export function progressOf({ cells, done }: GridState): Progress {
   const sum = (grid: Cells, countRow: (row: number[]) => number): number =>
     grid.reduce((total, row) => total + countRow(row), 0);
   return { done: sum(done, tickedInRow), total: sum(cells, filledInRow) };
@@ -60,7 +60,7 @@ export function countLeft(done: Cells, points: readonly Point[]): number {
 export function stepsOn(
   pattern: Pick<Pattern, 'cells' | 'colors'>,
   board: Rect,
-  order: BuildPlace['order'],
+  order: BuildPosition['order'],
 ): Task[] {
   const { cells, colors } = pattern;
   const { x, width } = board;

@@ -1,7 +1,9 @@
 import { chartOf, type ColorCount } from './chart';
-import { packsFor } from './material';
+import type { Craft } from './crafts';
+import { craftOf, packsFor, piecesPerPack, type Material } from './material';
 import type { Palette } from './palette';
 import type { Pattern } from './pattern';
+import { counted, withThousands } from './wording';
 
 export interface ShoppingItem extends ColorCount {
   /** Pieces at hand; null where the user has not counted them. */
@@ -20,4 +22,31 @@ export function shoppingList(pattern: Pattern, stock: Palette | null): ShoppingI
     const toBuy = Math.max(0, entry.count - (inStock ?? 0));
     return { ...entry, inStock, toBuy, packs: packsFor(toBuy, pattern.material) };
   });
+}
+
+/** Returns null if pieces are sold individually. */
+export function getPack(material: Material): Craft['pack'] {
+  return piecesPerPack(material) > 1 ? craftOf(material).pack : null;
+}
+
+/** For example "2 bags (1,204 beads)" or "96 parts". */
+function describeAmount(pieces: number, packs: number, material: Material): string {
+  const craft = craftOf(material);
+  const pack = getPack(material);
+  if (pack === null) return counted(pieces, craft.pack?.noun ?? craft.piece);
+  return `${counted(packs, pack.noun)} (${counted(pieces, craft.piece)})`;
+}
+
+export function describeNeed({ count, inStock, toBuy, packs }: ShoppingItem, material: Material): string {
+  if (toBuy === 0) return `in stock (${withThousands(count)} needed)`;
+  return (
+    describeAmount(toBuy, packs, material) + (inStock ? `, on top of ${withThousands(inStock)} in stock` : '')
+  );
+}
+
+export function describeShopping(items: readonly ShoppingItem[], material: Material): string {
+  const sum = (field: 'toBuy' | 'packs'): number => items.reduce((total, item) => total + item[field], 0);
+  return sum('toBuy') === 0
+    ? 'Nothing to buy.'
+    : `To buy: ${describeAmount(sum('toBuy'), sum('packs'), material)}`;
 }

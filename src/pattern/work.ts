@@ -27,7 +27,11 @@ export function finish<Result>(work: Work<Result>): Result {
 export async function runInSlices<Result>(work: Work<Result>, slicing: Slicing): Promise<Result> {
   for (;;) {
     await slicing.pause();
-    if (slicing.signal?.aborted) throw new Cancelled();
+    if (slicing.signal?.aborted) {
+      // Lets the work's `finally` blocks free what it holds.
+      work.return(undefined as Result);
+      throw new Cancelled();
+    }
     const deadline = Date.now() + SLICE_MS;
     let step = work.next();
     while (!step.done && Date.now() < deadline) step = work.next();

@@ -1,55 +1,55 @@
 import type * as ExpoFileSystem from 'expo-file-system';
-import type { FileStore, Folder } from '../device';
+import type { FileStore, StorageDirectory } from '../device';
 
 export type FileSystem = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'Paths'>;
 
-/** The dot keeps it out of sight in the shared documents folder. */
-const LIBRARY = '.library';
-const UNFINISHED = '.unfinished';
+/** The leading dot hides it in the iOS shared documents directory. */
+const ROOT_DIRECTORY = '.library';
+const TEMPORARY_FILE = '.temporary';
 
-export function phoneFileStore({ Directory, File, Paths }: FileSystem): FileStore {
-  // Built afresh each time: only relative names are kept, since the documents path changes with app updates.
-  const directoryOf = (folder: Folder): ExpoFileSystem.Directory =>
-    new Directory(Paths.document, LIBRARY, folder);
-  const fileOf = (folder: Folder, name: string): ExpoFileSystem.File => new File(directoryOf(folder), name);
+export function createPhoneFileStore({ Directory, File, Paths }: FileSystem): FileStore {
+  // Only relative names are stored, because `Paths.document` changes with app updates.
+  const getDirectory = (directory: StorageDirectory): ExpoFileSystem.Directory =>
+    new Directory(Paths.document, ROOT_DIRECTORY, directory);
+  const getFile = (directory: StorageDirectory, name: string): ExpoFileSystem.File =>
+    new File(getDirectory(directory), name);
 
-  function remove(folder: Folder, name: string): void {
-    const file = fileOf(folder, name);
+  function removeFile(directory: StorageDirectory, name: string): void {
+    const file = getFile(directory, name);
     if (file.exists) file.delete();
   }
 
-  function tidyAway(folder: Folder, name: string): void {
+  function tryRemoveFile(directory: StorageDirectory, name: string): void {
     try {
-      remove(folder, name);
+      removeFile(directory, name);
     } catch {
-      // A leftover is harmless: the next save overwrites an unfinished file, and the next listing drops an old revision.
+      // Safe to ignore: the next save overwrites the temporary file, and the next listing removes an old revision.
     }
   }
 
   return {
-    async list(folder) {
-      const directory = directoryOf(folder);
-      const names = directory.exists ? directory.list().map(({ name }) => name) : [];
-      return names.filter((name) => !name.startsWith('.'));
+    async list(directory) {
+      const entries = getDirectory(directory).exists ? getDirectory(directory).list() : [];
+      return entries.map(({ name }) => name).filter((name) => !name.startsWith('.'));
     },
-    readText: async (folder, name) => fileOf(folder, name).text(),
-    readBytes: async (folder, name) => fileOf(folder, name).bytes(),
-    async add(folder, name, contents, replaces) {
-      if (fileOf(folder, name).exists || (replaces && !fileOf(folder, replaces).exists)) return false;
-      directoryOf(folder).create({ intermediates: true, idempotent: true });
+    readText: async (directory, name) => getFile(directory, name).text(),
+    readBytes: async (directory, name) => getFile(directory, name).bytes(),
+    async add(directory, name, contents, replaces) {
+      if (getFile(directory, name).exists || (replaces && !getFile(directory, replaces).exists)) return false;
+      getDirectory(directory).create({ intermediates: true, idempotent: true });
       try {
-        // A write can stop halfway, so the file gets its name only once it is whole.
-        const unfinished = fileOf(folder, UNFINISHED);
-        unfinished.write(contents);
-        unfinished.rename(name);
+        // `write` is not atomic, so the file is renamed to `name` only once it is complete.
+        const temporaryFile = getFile(directory, TEMPORARY_FILE);
+        temporaryFile.write(contents);
+        temporaryFile.rename(name);
       } catch (error) {
-        tidyAway(folder, UNFINISHED);
-        tidyAway(folder, name);
+        tryRemoveFile(directory, TEMPORARY_FILE);
+        tryRemoveFile(directory, name);
         throw error;
       }
-      if (replaces) tidyAway(folder, replaces);
+      if (replaces) tryRemoveFile(directory, replaces);
       return true;
     },
-    remove: async (folder, name) => remove(folder, name),
+    remove: async (directory, name) => removeFile(directory, name),
   };
 }

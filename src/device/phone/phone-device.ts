@@ -5,14 +5,14 @@ import { getLocales } from 'expo-localization';
 import type { Device } from '../device';
 import { phoneDocuments } from './documents';
 import { phoneDrawing } from './drawing';
-import { phoneFileStore } from './file-store';
+import { createPhoneFileStore } from './file-store';
 import { phonePictures } from './pictures';
 
 const AWAKE_TAG = 'building';
 
 export const phoneDevice: Device = {
   pictures: phonePictures,
-  files: phoneFileStore({ Directory, File, Paths }),
+  files: createPhoneFileStore({ Directory, File, Paths }),
   preferences: AsyncStorage,
   documents: phoneDocuments,
   drawing: phoneDrawing,

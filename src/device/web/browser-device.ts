@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import type { Device } from '../device';
 import { browserDocuments } from './documents';
 import { browserDrawing } from './drawing';
-import { browserFileStore } from './file-store';
+import { createBrowserFileStore } from './file-store';
 import { browserPictures } from './pictures';
 
 /** A message, because nested timers wait 4 ms each and a second in a hidden tab. */
@@ -34,7 +34,7 @@ function keepAwake(): () => void {
 
 export const browserDevice: Device = {
   pictures: browserPictures,
-  files: browserFileStore('pixel-bead-pattern-maker'),
+  files: createBrowserFileStore('pixel-bead-pattern-maker'),
   preferences: AsyncStorage,
   documents: browserDocuments,
   drawing: browserDrawing,

@@ -15,7 +15,7 @@ export const templateSchema: v.GenericSchema<unknown, Template> = v.pipe(
     style: v.picklist(STYLES),
     source: v.nullable(v.object({ pictureId: recordId, recipe })),
     handEdited: v.boolean(),
-    place: v.object({ board: count, order: v.picklist(BUILD_ORDERS), step: count }),
+    buildPosition: v.object({ board: count, order: v.picklist(BUILD_ORDERS), step: count }),
     bought: v.array(v.string()),
     stockDeducted: v.boolean(),
     colors,

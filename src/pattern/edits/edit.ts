@@ -1,7 +1,7 @@
 import type { Cells } from '../cells';
 import type { Rgb } from '../color';
 import type { Point } from '../geometry';
-import type { Handiwork } from '../template';
+import type { GridState } from '../template';
 import { connectPieces } from './loose-pieces';
 import { addOutline } from './outline';
 import { paint, repaint } from './paint';
@@ -28,7 +28,7 @@ function fill(cells: Cells, { x, y }: Point, color: number): Cells {
 }
 
 /** A changed cell has to be made again, so it loses its tick. */
-function withCells(before: Handiwork, cells: Cells): Handiwork {
+function withCells(before: GridState, cells: Cells): GridState {
   const changed: Point[] = [];
   cells.forEach((row, y) => {
     if (row === before.cells[y]) return;
@@ -40,7 +40,7 @@ function withCells(before: Handiwork, cells: Cells): Handiwork {
 }
 
 /** The result's `cells` is the very same array when the edit changes nothing. */
-export function applyEdit(before: Handiwork, colors: readonly Rgb[], edit: Edit): Handiwork {
+export function applyEdit(before: GridState, colors: readonly Rgb[], edit: Edit): GridState {
   const { cells } = before;
   switch (edit.kind) {
     case 'paint':

@@ -1,5 +1,5 @@
 import { COLUMNS, EMPTY, filledCells, ROWS, sizeOf, type Cells } from '../cells';
-import type { Handiwork } from '../template';
+import type { GridState } from '../template';
 import { repaint } from './paint';
 
 function isFilled(cell: number | undefined): boolean {
@@ -7,7 +7,7 @@ function isFilled(cell: number | undefined): boolean {
 }
 
 /** Adds a row or column on each side that the subject touches, as far as the size limits allow. */
-function withRoomForOutline({ cells, done }: Handiwork): Handiwork {
+function withRoomForOutline({ cells, done }: GridState): GridState {
   const { columns, rows } = sizeOf(cells);
   const left = Number(columns < COLUMNS.max && cells.some((row) => isFilled(row[0])));
   const right = Number(columns + left < COLUMNS.max && cells.some((row) => isFilled(row[columns - 1])));
@@ -20,7 +20,7 @@ function withRoomForOutline({ cells, done }: Handiwork): Handiwork {
   return { cells: padded(cells, EMPTY), done: padded(done, 0) };
 }
 
-export function addOutline(handiwork: Handiwork, color: number): Handiwork {
+export function addOutline(handiwork: GridState, color: number): GridState {
   const { cells, done } = withRoomForOutline(handiwork);
   const touchesSubject = (x: number, y: number): boolean =>
     isFilled(cells[y][x - 1]) ||

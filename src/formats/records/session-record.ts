@@ -5,16 +5,16 @@ import { recipe, recordId, timestamp } from './fields';
 import { recordFormat } from './record';
 import { templateSchema, templateToJson } from './template-record';
 
-/** What lay open when the app was last used. */
-export interface Desk {
+/** The open picture and template of one app instance, restored at start-up. */
+export interface Session {
   savedAt: string;
   workspace: { pictureId: string; pictureName: string; recipe: Recipe } | null;
   unsavedTemplate: Template | null;
   savedTemplateId: string | null;
 }
 
-export const deskRecord = recordFormat<Desk>(
-  'desk',
+export const sessionRecord = recordFormat<Session>(
+  'session',
   1,
   v.object({
     savedAt: timestamp,
@@ -22,5 +22,8 @@ export const deskRecord = recordFormat<Desk>(
     unsavedTemplate: v.nullable(templateSchema),
     savedTemplateId: v.nullable(recordId),
   }),
-  (desk) => ({ ...desk, unsavedTemplate: desk.unsavedTemplate && templateToJson(desk.unsavedTemplate) }),
+  (session) => ({
+    ...session,
+    unsavedTemplate: session.unsavedTemplate && templateToJson(session.unsavedTemplate),
+  }),
 );
