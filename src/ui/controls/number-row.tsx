@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { clamp, type Range } from '../../pattern/geometry';
+import { ListRow } from '../layout/group';
+import { Row } from '../layout/stack';
+import { IconButton } from './button';
+import { Input } from './text-field';
+
+interface NumberRowProps {
+  label: string;
+  detail?: string;
+  value: number;
+  range: Range;
+  decimals?: number;
+  step?: number;
+  onChange: (value: number) => unknown;
+}
+
+/** A stepper whose number can also be typed. It clamps when editing ends, not on each key. */
+export function NumberRow({
+  label,
+  detail,
+  value,
+  range,
+  decimals = 0,
+  step = 1,
+  onChange,
+}: NumberRowProps): ReactNode {
+  const [inputText, setInputText] = useState<string | null>(null);
+  const roundValue = (number: number): number => Number(number.toFixed(decimals));
+  const typedValue = parseFloat(inputText?.replace(',', '.') ?? '');
+  const current = Number.isNaN(typedValue) ? value : typedValue;
+
+  function commitValue(next: number): void {
+    setInputText(null);
+    if (!Number.isNaN(next)) onChange(clamp(roundValue(next), range));
+  }
+
+  // Commits on unmount, because a sheet can close without blurring the input.
+  const commitTyped = useEffectEvent(() => commitValue(typedValue));
+  useEffect(() => () => commitTyped(), []);
+
+  const stepper = (
+    <Row>
+      <IconButton
+        icon="minus"
+        label={`Decrease ${label}`}
+        disabled={current <= range.min}
+        onPress={() => commitValue(Math.ceil(current / step - 1.001) * step)}
+      />
+      <Input
+        label={label}
+        value={inputText ?? String(roundValue(value))}
+        inputMode={decimals > 0 ? 'decimal' : 'numeric'}
+        selectTextOnFocus
+        onChangeText={setInputText}
+        onBlur={() => commitValue(typedValue)}
+        onSubmitEditing={() => commitValue(typedValue)}
+        style={styles.number}
+      />
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        disabled={current >= range.max}
+        onPress={() => commitValue(Math.floor(current / step + 1.001) * step)}
+      />
+    </Row>
+  );
+  return <ListRow title={label} detail={detail} accessory={stepper} />;
+}
+
+const styles = StyleSheet.create({ number: { width: 72, paddingHorizontal: 0, textAlign: 'center' } });

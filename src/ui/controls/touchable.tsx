@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { getKeyboardProps } from '../input/keys';
+import { RADIUS, SELECTION_BORDER, useTheme } from '../theme';
+
+export interface TouchableProps {
+  /** Accessibility label, required if the children contain no text. */
+  label?: string;
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+  checked?: boolean;
+  disabled?: boolean;
+  /** Shows an accent border while `checked`. */
+  hasSelectionBorder?: boolean;
+  onPress?: () => unknown;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Touchable({
+  label,
+  role = 'button',
+  checked,
+  disabled,
+  hasSelectionBorder,
+  onPress,
+  style,
+  children,
+}: TouchableProps): ReactNode {
+  const { accent } = useTheme();
+  const selectionBorder = {
+    borderRadius: RADIUS,
+    borderWidth: SELECTION_BORDER,
+    borderColor: checked ? accent : 'transparent',
+  };
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...(role === 'tab' ? { 'aria-selected': checked } : { 'aria-checked': checked })}
+      {...(role !== 'button' && getKeyboardProps({ ' ': onPress }))}
+      disabled={disabled}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [
+        { outlineOffset: -SELECTION_BORDER },
+        hasSelectionBorder && selectionBorder,
+        style,
+        pressed && { opacity: 0.6 },
+        disabled && { opacity: 0.35 },
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,54 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SPACE } from '../theme';
+import { ROW_HEIGHT } from './group';
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  render: (item: Item) => ReactNode;
+  itemHeight?: number;
+  columns?: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  /** Removes the horizontal padding. */
+  flush?: boolean;
+}
+
+/** A virtualised list. */
+export function List<Item>({
+  items,
+  getKey,
+  render,
+  itemHeight = ROW_HEIGHT,
+  columns,
+  header,
+  footer,
+  empty,
+  flush,
+}: ListProps<Item>): ReactNode {
+  return (
+    <LegendList
+      data={items}
+      extraData={render}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <View style={{ paddingBottom: SPACE.gap, paddingRight: columns && SPACE.gap }}>{render(item)}</View>
+      )}
+      estimatedItemSize={itemHeight + SPACE.gap}
+      numColumns={columns}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && { paddingBottom: SPACE.s }}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={footer && { paddingTop: SPACE.m }}
+      ListEmptyComponent={empty}
+      style={{ flex: 1 }}
+      contentContainerStyle={flush ? undefined : { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m }}
+    />
+  );
+}
