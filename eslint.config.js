@@ -26,7 +26,7 @@ const importDirections = Object.entries(mayImport).map(([folder, allowed]) => ({
 const toolingStaysOut = { target: './src', from: ['./dev', './tests', './e2e', './bench', './scripts'] };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', '**/.expo', 'test-results']),
+  globalIgnores(['dist', 'build', 'dev/dist', '**/.expo', 'test-results']),
   expo,
   {
     rules: {

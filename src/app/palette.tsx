@@ -1,0 +1,1 @@
+export { PaletteEditorScreen as default } from '../screens/palettes/palette-editor-screen';

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { browserDevice } from '../device/web/browser-device';
+import { start } from './start';
+
+start(browserDevice);

@@ -1,0 +1,82 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EMPTY, type Cells } from '../../pattern/cells';
+import { lineBetween, paint } from '../../pattern/edits/paint';
+import type { Point } from '../../pattern/geometry';
+import { codeAndName } from '../../pattern/palette';
+import { editTemplate } from '../../state/template/editing';
+import type { StrokePhase } from '../../ui/input/use-touches';
+import { Column } from '../../ui/layout/stack';
+import { Hint, Text, TIGHT_TEXT_SCALE } from '../../ui/text';
+import { TOUCH_TARGET } from '../../ui/theme';
+import { LoosePiecesBanner, useLoosePieces } from '../shared/loose-pieces';
+import { useAppDispatch } from '../shared/store-hooks';
+import { TemplateGrid } from '../shared/template-grid';
+import type { TemplateProps } from '../shared/with-template';
+import type { Tool } from './tools';
+
+interface DrawingSurfaceProps extends TemplateProps {
+  tool: Tool;
+  color: number;
+  onPickColor: (index: number) => void;
+}
+
+export function DrawingSurface({ template, tool, color, onPickColor }: DrawingSurfaceProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const loose = useLoosePieces(template);
+  // The stroke is local state until the touch ends, so cancelling it never touches the store.
+  const stroke = useRef<Point[]>([]);
+  const [draft, setDraft] = useState<Cells | null>(null);
+  const isDrawingTool = tool.name === 'Pencil' || tool.name === 'Eraser';
+  const strokeValue = tool.name === 'Eraser' ? EMPTY : color;
+
+  function onStroke(phase: StrokePhase, cell: Point): void {
+    if (phase === 'move') {
+      const points = lineBetween(stroke.current.at(-1) ?? cell, cell);
+      stroke.current.push(...points);
+      setDraft((cells) => paint(cells ?? template.cells, points, strokeValue));
+      return;
+    }
+    if (phase === 'end')
+      dispatch(editTemplate({ kind: 'paint', points: stroke.current, color: strokeValue }));
+    stroke.current = [];
+    setDraft(null);
+  }
+
+  function onPressCell(cell: Point): void {
+    const pressed = template.cells[cell.y][cell.x];
+    if (isDrawingTool) dispatch(editTemplate({ kind: 'paint', points: [cell], color: strokeValue }));
+    if (tool.name === 'Fill') dispatch(editTemplate({ kind: 'fill', at: cell, color }));
+    if (tool.name === 'Pick' && pressed !== EMPTY) onPickColor(pressed);
+  }
+
+  const caption = (
+    <Column grow>
+      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+        {codeAndName(template.colors[color])}
+      </Text>
+      <Hint numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+        {tool.hint}
+      </Hint>
+    </Column>
+  );
+  return (
+    <>
+      <TemplateGrid
+        pattern={{ ...template, cells: draft ?? template.cells }}
+        marks={loose?.marks}
+        caption={caption}
+        onPressCell={onPressCell}
+        onStroke={isDrawingTool ? onStroke : undefined}
+      />
+      <View style={styles.overGrid}>
+        <LoosePiecesBanner loose={loose} />
+      </View>
+    </>
+  );
+}
+
+// Overlaid, because a layout change would move the grid during a stroke.
+const styles = StyleSheet.create({
+  overGrid: { position: 'absolute', right: 0, bottom: TOUCH_TARGET, left: 0 },
+});
