@@ -1,0 +1,135 @@
+import { readFile } from 'node:fs/promises';
+import type { Locator, Page } from '@playwright/test';
+import { Touchscreen } from './touch';
+
+export interface TestFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Page object with the user actions that tests and benchmarks share. */
+export class AppDriver {
+  private constructor(
+    readonly page: Page,
+    readonly touch: Touchscreen,
+    private readonly hasTouch: boolean,
+  ) {}
+
+  static async attach(page: Page, hasTouch = true): Promise<AppDriver> {
+    return new AppDriver(page, new Touchscreen(await page.context().newCDPSession(page)), hasTouch);
+  }
+
+  get grid(): Locator {
+    return this.getControl('application', /^Pattern grid/);
+  }
+
+  get previewSummary(): Locator {
+    return this.getControl('status', 'Preview');
+  }
+
+  get chartRows(): Locator {
+    return this.getControl('list', 'Colour chart').getByRole('listitem');
+  }
+
+  getControl(role: Role, name: string | RegExp): Locator {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  async tapControl(role: Role, name: string | RegExp): Promise<void> {
+    const control = this.getControl(role, name);
+    await (this.hasTouch ? control.tap() : control.click());
+  }
+
+  async tapButton(name: string | RegExp): Promise<void> {
+    await this.tapControl('button', name);
+  }
+
+  /** Waits for the dialog, so that a button of the same name on the screen behind it cannot match. */
+  async tapDialogButton(dialogName: string | RegExp, name: string | RegExp): Promise<void> {
+    await this.getControl('dialog', dialogName).waitFor();
+    await this.tapButton(name);
+  }
+
+  async enterValue(label: string, value: string | number): Promise<void> {
+    const input = this.getControl('textbox', label);
+    await input.fill(String(value));
+    await input.press('Enter');
+  }
+
+  async pickFile(buttonName: string | RegExp, file: string | TestFile): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tapButton(buttonName)]);
+    await chooser.setFiles(file);
+  }
+
+  async downloadFile(buttonName: string | RegExp): Promise<TestFile> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapButton(buttonName)]);
+    return {
+      name: download.suggestedFilename(),
+      mimeType: 'application/octet-stream',
+      buffer: await readFile(await download.path()),
+    };
+  }
+
+  async waitForPreview(): Promise<void> {
+    await this.previewSummary.and(this.page.locator('[aria-busy=false]')).waitFor();
+  }
+
+  async pickPicture(file: string | TestFile): Promise<void> {
+    await this.pickFile(/^(Tap to choose a picture|Change picture)$/, file);
+  }
+
+  async openPicture(file: string | TestFile): Promise<void> {
+    await this.pickPicture(file);
+    const baseName = (typeof file === 'string' ? file : file.name).replace(/^.*\/|\.[^.]*$/g, '');
+    await this.getControl('img', `${baseName}, in its frame`).waitFor();
+    await this.waitForPreview();
+  }
+
+  async openSample(): Promise<void> {
+    await this.tapButton('Try a sample');
+    await this.waitForPreview();
+  }
+
+  async openOptions(tab: 'Basics' | 'Colours' | 'Picture' | 'Size' = 'Basics'): Promise<void> {
+    await this.tapButton('Options');
+    await this.tapControl('tab', tab);
+  }
+
+  async closeOptions(): Promise<void> {
+    await this.tapButton('Done');
+    await this.waitForPreview();
+  }
+
+  /** Expects the palette row to be on screen. */
+  async selectPalette(name: string): Promise<void> {
+    await this.tapButton(/^Palette: /);
+    await this.tapControl('radio', name);
+  }
+
+  async createTemplate(): Promise<void> {
+    await this.tapButton('Create');
+    await this.waitForGrid();
+  }
+
+  async waitForGrid(): Promise<void> {
+    await this.grid.locator('canvas').waitFor();
+  }
+
+  async saveTemplate(name: string): Promise<void> {
+    await this.tapButton('Save');
+    await this.enterValue('Name', name);
+    await this.getText(`Saved “${name}”`).waitFor();
+  }
+
+  async exportTemplate(actionName: string | RegExp): Promise<TestFile> {
+    await this.tapButton('Share');
+    return this.downloadFile(actionName);
+  }
+}
