@@ -1,10 +1,10 @@
 /**
- * Chart symbols, in families that a tired eye could confuse. The clearest families come first, and so do the
- * clearest members of each; solid shapes wait their turn because they hide a cell's colour. Every symbol is one
- * UTF-16 unit, is in DejaVu Sans and has no emoji form.
+ * Chart symbols, grouped into families of similar glyphs. Families and their members are sorted by legibility;
+ * large solid glyphs rank lower because they cover the cell's colour. Every symbol is one UTF-16 code unit, is in
+ * DejaVu Sans and has no emoji presentation.
  */
 export const SYMBOL_FAMILIES: readonly string[] = `
-  ✕ж✘χ ○◎◌⊙◔Øσ +✚†✜‡±✠∓ △▽◁▷◬ =≡≠≈≑≐≗≙ □❏▭▯⊡ ★✦✸✪✶ /\\∠∡⋰⋱ ♡❥❦♤♧❧ Z2ƵʒΞΣζ
+  ✕ж✘χ ○◎◌⊙◔Øσ ★✦✸✪✶ =≡≠≈≑≐≗≙ △▽◁▷◬ /\\∠∡⋰⋱ □❏▭▯⊡ Z2ƵʒΞΣζ +✚†✜‡±✠∓ ♡❥❦♤♧❧
   ↑↓⇑⇓↥↧⇞⇟⇧⇩ S5§$šʂ ◆❖◈⧫⬖⬗⬘⬙ #▦▤▥▧▨ T⊥⊢⊣ŦΓ ●◉◕❂◍ NИŊñŃη %‰⁒℅ ▲◤▼◢◄►◣◥◭◮ H⋕ĦЊ
   ◐◑◒◓◖◗ V∧⊻⊼∀ ?¿ʕ‽⁇ ✿❀❁✤✣ E∃ÉƐ€∈∋ξ ∞∝⋈⧓⧑⧒ KƘҜ @℗ ←→⇐⇒↤↦⇦⇨➔➤
   U∩Ų⊎Ʊ⋓⋒ AÆÅѦȺ ♪♫♩♬♭♮ ◧◩◨◫⬒⬓◪ YΨ¥λɣ⅄ ✱❉✺∗⁂ RЯŘʁ℞ <>≤≥«» MШЩɱ ⊕⊗⊖⊘⊛⊜

@@ -8,8 +8,8 @@ import { finish, type Runner, type Work } from '../pattern/work';
 import { makeJob, type Job, type PageMap, type PagePlan } from './job';
 import { boardPages } from './layouts/boards';
 import { planCover, type Cover } from './layouts/cover';
-import { standardPages } from './layouts/standard';
-import { stitchPages } from './layouts/stitch';
+import { planStandardPages } from './layouts/standard';
+import { planStitchPages } from './layouts/stitch';
 import { drawLettering, type DrawText } from './lettering';
 import { PAPER, TYPE } from './paper';
 import { drawFooter, drawHeader } from './parts/margins';
@@ -29,9 +29,9 @@ interface Printout {
 }
 
 const CHART_PAGES: Record<Layout, (job: Job) => Iterable<PagePlan>> = {
-  standard: standardPages,
+  standard: planStandardPages,
   boards: boardPages,
-  stitch: stitchPages,
+  stitch: planStitchPages,
 };
 
 /** Planning is too small a part of making a PDF to show as progress. */

@@ -9,59 +9,69 @@ import { drawFlat } from './picture';
 
 export const LOCATOR: Size = { width: 72, height: 42 };
 
-/** Room to leave on the map's right, for the numbers of parts too narrow to hold them. */
+/** In points. Reserved to the right of the map for page numbers that do not fit inside their tile. */
 export const MAP_OVERHANG = 14;
 
 const MAP_FADE = 0.68;
 const NUMBER_SIZE = { min: 3.5, max: 9 };
 const NUMBER_PADDING = 2;
-/** How much of its part a page number may fill. */
-const NUMBER_SHARE = 0.75;
+/** The maximum size of a page number, as a fraction of its tile. */
+const MAX_NUMBER_FRACTION = 0.75;
 
-/** The lines that cut the pattern into its parts. */
-function* drawCuts(sheet: Sheet, whole: Rect, map: PageMap, grid: Grid): Steps {
-  const parts = Array.from(map.keys());
-  const place = placeOf(grid, whole);
-  const columns = new Set([0, whole.width, ...parts.map(({ x }) => x), ...parts.map(rightOf)]);
-  const rows = new Set([0, whole.height, ...parts.map(({ y }) => y), ...parts.map(bottomOf)]);
-  const cuts = [
-    ...Array.from(columns, (x) => lineFrom(place.x + x * grid.pitch, place.y, 0, place.height)),
-    ...Array.from(rows, (y) => lineFrom(place.x, place.y + y * grid.pitch, place.width, 0)),
+function* drawTileBorders(sheet: Sheet, patternArea: Rect, map: PageMap, grid: Grid): Steps {
+  const tiles = Array.from(map.keys());
+  const bounds = placeOf(grid, patternArea);
+  const columns = new Set([0, patternArea.width, ...tiles.map(({ x }) => x), ...tiles.map(rightOf)]);
+  const rows = new Set([0, patternArea.height, ...tiles.map(({ y }) => y), ...tiles.map(bottomOf)]);
+  const borders = [
+    ...Array.from(columns, (x) => lineFrom(bounds.x + x * grid.pitch, bounds.y, 0, bounds.height)),
+    ...Array.from(rows, (y) => lineFrom(bounds.x, bounds.y + y * grid.pitch, bounds.width, 0)),
   ];
-  sheet.lines(cuts, { ...THIN_LINE, color: DARK_GREY });
+  sheet.lines(borders, { ...THIN_LINE, color: DARK_GREY });
   yield;
 }
 
-/** In the middle of its part, or just outside a sliver along the right or bottom edge. */
-function drawPageNumber(sheet: Sheet, number: string, place: Rect, size: number): void {
-  const width = sheet.textWidth(number) * size + NUMBER_PADDING;
+/** Centred in `bounds`, or placed to its right or below it when `bounds` is too small. */
+function drawPageNumber(sheet: Sheet, pageNumber: string, bounds: Rect, size: number): void {
+  const width = sheet.textWidth(pageNumber) * size + NUMBER_PADDING;
   const height = size + NUMBER_PADDING;
-  const center = centerOf(place);
-  const x = width > place.width ? rightOf(place) + width / 2 : center.x;
-  const y = size > place.height ? bottomOf(place) + height / 2 : center.y;
-  sheet.write(number, { x, y }, { size, color: BLACK, align: 'center' });
+  const center = centerOf(bounds);
+  const x = width > bounds.width ? rightOf(bounds) + width / 2 : center.x;
+  const y = size > bounds.height ? bottomOf(bounds) + height / 2 : center.y;
+  sheet.write(pageNumber, { x, y }, { size, color: BLACK, align: 'center' });
 }
 
-/** The pattern, faded, with the number of each part's page. */
+/** A map with a single row or column of tiles has its numbers outside, so that axis does not limit their size. */
+function fitPageNumberSize(sheet: Sheet, map: PageMap, { pitch }: Grid): number {
+  const tiles = Array.from(map.keys());
+  const hasManyColumns = tiles.some(({ x }) => x > 0);
+  const hasManyRows = tiles.some(({ y }) => y > 0);
+  const availableSize = {
+    width: hasManyColumns ? pitch * Math.max(...tiles.map(({ width }) => width)) : Infinity,
+    height: hasManyRows ? pitch * Math.max(...tiles.map(({ height }) => height)) : Infinity,
+  };
+  const widestNumber = { width: sheet.textWidth(String(Math.max(0, ...map.values()))), height: 1 };
+  return Math.min(NUMBER_SIZE.max, MAX_NUMBER_FRACTION * pitchToFit(widestNumber, availableSize));
+}
+
+/** The faded pattern, with the page number of each tile. */
 export function* drawPageMap(sheet: Sheet, { pattern }: Job, map: PageMap, grid: Grid): Steps {
   yield* drawFlat(sheet, pattern, grid, WHITE, MAP_FADE);
-  yield* drawCuts(sheet, areaOf(pattern.cells), map, grid);
-  const parts = Array.from(map.keys(), (part) => placeOf(grid, part));
-  const widestNumber = { width: sheet.textWidth(String(Math.max(0, ...map.values()))), height: 1 };
-  const fitting = NUMBER_SHARE * Math.max(0, ...parts.map((place) => pitchToFit(widestNumber, place)));
-  if (fitting < NUMBER_SIZE.min) return;
-  for (const [part, page] of map) {
-    drawPageNumber(sheet, String(page), placeOf(grid, part), Math.min(NUMBER_SIZE.max, fitting));
+  yield* drawTileBorders(sheet, areaOf(pattern.cells), map, grid);
+  const fontSize = fitPageNumberSize(sheet, map, grid);
+  if (fontSize < NUMBER_SIZE.min) return;
+  for (const [tile, page] of map) {
+    drawPageNumber(sheet, String(page), placeOf(grid, tile), fontSize);
     yield;
   }
 }
 
-/** A small plan of the whole in the top right corner, with this page's part filled in. */
+/** A miniature page map in the top right corner, with `area` filled in. */
 export function* drawLocator(sheet: Sheet, { pattern, body }: Job, map: PageMap, area: Rect): Steps {
-  const whole = areaOf(pattern.cells);
-  const pitch = pitchToFit(whole, LOCATOR);
-  const grid = { x: rightOf(body) - whole.width * pitch, y: MARGIN, pitch };
-  yield* sheet.repeated(map, drawCuts(sheet, whole, map, grid));
+  const patternArea = areaOf(pattern.cells);
+  const pitch = pitchToFit(patternArea, LOCATOR);
+  const grid = { x: rightOf(body) - patternArea.width * pitch, y: MARGIN, pitch };
+  yield* sheet.repeated(map, drawTileBorders(sheet, patternArea, map, grid));
   sheet.fillCells(grid, [area], DARK_GREY);
 }
 
@@ -73,9 +83,9 @@ export function describeNeighbours(map: PageMap, area: Rect): string[] {
     ['→', { x: rightOf(area), y: area.y }],
     ['↓', { x: area.x, y: bottomOf(area) }],
   ];
-  const parts = Array.from(map.keys());
+  const tiles = Array.from(map.keys());
   return sides.flatMap(([arrow, cell]) => {
-    const neighbour = parts.find((part) => contains(part, cell));
+    const neighbour = tiles.find((tile) => contains(tile, cell));
     return neighbour ? `${arrow} page ${map.get(neighbour)}` : [];
   });
 }

@@ -11,13 +11,13 @@ import type { Sheet } from '../sheet';
 import { disc, paintCells, type CellLook } from './cells';
 
 /** Dark enough for white pieces to show on it in greyscale. */
-const GROUND = fromHex('#DEDBD4');
+const BACKGROUND = fromHex('#DEDBD4');
 
 /** In points. In smaller cells a bead's hole or a stitch's arms would only muddy the colour. */
 const MIN_DETAILED_PITCH = 4;
 
-/** In points. Between smaller pieces the ground takes on their colour, or the picture would look washed out. */
-const BARE_GROUND_PITCH = 13;
+/** In points. Below this pitch the gaps between pieces are tinted with their colour, to preserve saturation. */
+const MIN_UNTINTED_PITCH = 13;
 
 const DOT_LOOKS: Record<Craft['dot'], (color: Rgb) => CellLook> = {
   bead: (color) => ({ marks: [disc(1, color), disc(0.34, mixed(color, BLACK, 0.3))] }),
@@ -31,7 +31,7 @@ const DOT_LOOKS: Record<Craft['dot'], (color: Rgb) => CellLook> = {
   plain: (color) => ({ marks: [disc(1, color)] }),
 };
 
-function lookOf(color: Rgb, style: Style, craft: Craft): CellLook {
+function getCellLook(color: Rgb, style: Style, craft: Craft): CellLook {
   if (style === 'pixels') return { fill: color };
   if (style === 'dots') return DOT_LOOKS[craft.dot](color);
   return {
@@ -42,19 +42,19 @@ function lookOf(color: Rgb, style: Style, craft: Craft): CellLook {
   };
 }
 
-/** Draws the pattern as an image with a pixel for each cell, `fade` of the way towards its ground. */
-export function* drawFlat(sheet: Sheet, pattern: Pattern, grid: Grid, ground: Rgb, fade: number): Steps {
+/** Draws the pattern as an image with a pixel for each cell, `fade` of the way towards its background. */
+export function* drawFlat(sheet: Sheet, pattern: Pattern, grid: Grid, background: Rgb, fade: number): Steps {
   const area = areaOf(pattern.cells);
-  const colors = pattern.colors.map((color) => mixed(color, ground, fade));
+  const colors = pattern.colors.map((color) => mixed(color, background, fade));
   const data = new Uint8Array(4 * area.width * area.height);
-  let at = 0;
+  let offset = 0;
   for (const row of pattern.cells) {
     for (const value of row) {
-      const { r, g, b } = value === EMPTY ? ground : colors[value];
-      data[at++] = r;
-      data[at++] = g;
-      data[at++] = b;
-      data[at++] = 255;
+      const { r, g, b } = value === EMPTY ? background : colors[value];
+      data[offset++] = r;
+      data[offset++] = g;
+      data[offset++] = b;
+      data[offset++] = 255;
     }
     yield;
   }
@@ -65,12 +65,12 @@ export function* drawFlat(sheet: Sheet, pattern: Pattern, grid: Grid, ground: Rg
 export function* drawPicture(sheet: Sheet, { pattern, craft }: Job, grid: Grid): Steps {
   const { cells, colors, style } = pattern;
   const detailed = grid.pitch >= MIN_DETAILED_PITCH;
-  const fade = detailed && style !== 'pixels' ? Math.min(1, grid.pitch / BARE_GROUND_PITCH) : 0;
+  const fade = detailed && style !== 'pixels' ? Math.min(1, grid.pitch / MIN_UNTINTED_PITCH) : 0;
   // Under squares too, since it hides the seams that viewers leave between them.
-  yield* drawFlat(sheet, pattern, grid, GROUND, fade);
+  yield* drawFlat(sheet, pattern, grid, BACKGROUND, fade);
   if (detailed) {
     yield* paintCells(sheet, grid, cells, (value) =>
-      value === EMPTY ? {} : lookOf(colors[value], style, craft),
+      value === EMPTY ? {} : getCellLook(colors[value], style, craft),
     );
   }
   sheet.lines(outlineOf(placeOf(grid, areaOf(cells))), HAIRLINE);

@@ -61,7 +61,7 @@ describe('the symbols', () => {
 describe('assignSymbols', () => {
   it('gives the clearest symbols to the commonest colours, and none to unused ones', () => {
     const symbols = assignSymbols(patternOf([[3, 3, 3, 3, 0, 0, 1, -1]]));
-    expect(symbols.slice(0, 5)).toEqual(['○', '+', '', '✕', '']);
+    expect(symbols.slice(0, 5)).toEqual(['○', '★', '', '✕', '']);
   });
 
   it('gives each of 512 colours its own, even when they are all alike', () => {

@@ -32,9 +32,19 @@ describe('the standard layout', () => {
     expect(pages[2].text).toContain('Columns 41–60, rows 1–40');
   });
 
-  it('numbers every page on the map, however little it holds', async () => {
+  it('refers to page 1 when the key of a tile does not fit on its page', async () => {
+    const pages = await readPdf(await print(speckled(40, 40, 200, 'dmc')));
+    expect(pages.at(-1)?.text).toContain('The colour chart starts on page 1');
+  });
+
+  it('numbers one-cell-wide tiles on the page map', async () => {
     const [cover] = await readPdf(await print(speckled(81, 41, 5)));
     expect(cover.text).toContain('Page map 2 3 4 5 6 7');
+  });
+
+  it('numbers the page map of a single-row pattern', async () => {
+    const [cover] = await readPdf(await print(speckled(128, 1, 5)));
+    expect(cover.text).toContain('Page map 2 3 4 5');
   });
 
   it('prints any cells where their numbers say they are', () =>

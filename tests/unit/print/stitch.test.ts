@@ -72,6 +72,12 @@ describe('the stitch chart', () => {
     expect(upTo(25).filter((row) => isBlack(shadeAt(0, row, -21, 0)))).toEqual([13]);
   });
 
+  it('explains the centre arrows only on pages that have them', async () => {
+    const [, ...chartPages] = await readPdf(await print(speckled(128, 256, 3, 'dmc'), { layout }));
+    const topRowPages = chartPages.slice(0, 3);
+    expect(topRowPages.map(({ text }) => text.includes('mark the centre'))).toEqual([false, true, false]);
+  });
+
   it('shades the repeated columns, and has no colour in black and white', async () => {
     const { page, shadeAt } = await plainChart(100, 20, 3);
     expect(shadeAt(48.5, 1.08)).toBe('#D6D6D6');
