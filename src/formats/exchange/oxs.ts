@@ -60,8 +60,8 @@ function threadsOf(used: readonly ColorCount[], pattern: Pattern, brand: string)
   });
 }
 
-/** Stitches hold only numbers. Joining them directly spares the builder up to 32,768 elements. */
-function stitchesOf(cells: Cells, used: readonly ColorCount[], done: DoneCells | null): string {
+/** Bypasses XMLBuilder, which is ten times slower on Hermes. The attributes are integers and need no escaping. */
+function serializeStitches(cells: Cells, used: readonly ColorCount[], done: DoneCells | null): string {
   const starts = cells[0].map((_, x) => `<stitch x="${x}`);
   const threads = tableByCell(used, (place) => `" palindex="${place + 1}"`);
   const rows = cells.map((row, y) => {
@@ -94,6 +94,6 @@ export function writeOxs(pattern: Pattern, stock: Palette | null, done: DoneCell
   });
   return (
     `<?xml version="1.0" encoding="UTF-8"?>\n<chart>\n${head}` +
-    `<fullstitches>\n${stitchesOf(pattern.cells, used, done)}</fullstitches>\n<backstitches/>\n</chart>\n`
+    `<fullstitches>\n${serializeStitches(pattern.cells, used, done)}</fullstitches>\n<backstitches/>\n</chart>\n`
   );
 }

@@ -80,3 +80,13 @@ test('knows thread by the heading of its codes', () => {
     colors: [{ code: '310' }, { code: '321' }],
   });
 });
+
+test('reads a code column exported as floats as integers', () => {
+  const { colors } = withColumns('code', '310.0', '3713.0');
+  expect(colors.map(({ code }) => code)).toEqual(['310', '3713']);
+});
+
+test('keeps a ".0" suffix that only some codes have', () => {
+  const { colors } = withColumns('code', '1.0', '1.5');
+  expect(colors.map(({ code }) => code)).toEqual(['1.0', '1.5']);
+});

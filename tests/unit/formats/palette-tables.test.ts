@@ -51,7 +51,7 @@ test.each([
   ['name,hex,year\nRed,#FF0000,1999\nGreen,#00FF00,2004', ['1|Red|#FF0000', '2|Green|#00FF00']],
   ['Ecru,Cream,#FF0000\nBlanc,White,#00FF00', ['Ecru|Cream|#FF0000', 'Blanc|White|#00FF00']],
   ['1,H05,Red,#FF0000\n2,H10,Green,#00FF00', ['H05|Red|#FF0000', 'H10|Green|#00FF00']],
-  ['5.0, "Red, dark", #FF0000\n10.0, Green, #00FF00', ['5.0|Red, dark|#FF0000', '10.0|Green|#00FF00']],
+  ['5.0, "Red, dark", #FF0000\n10.0, Green, #00FF00', ['5|Red, dark|#FF0000', '10|Green|#00FF00']],
   ['01,#FF0000\n1,#00FF00', ['01||#FF0000', '1||#00FF00']],
   ['302421,Red,255,0,0\n302428,Green,0,255,0', ['302421|Red|#FF0000', '302428|Green|#00FF00']],
   ['ff0000,Red,302421\n00ff00,Green,302428', ['302421|Red|#FF0000', '302428|Green|#00FF00']],
