@@ -3,7 +3,7 @@ import { findBuiltIn } from '../../src/pattern/built-in/palettes';
 import type { Palette } from '../../src/pattern/palette';
 import { Refusal } from '../../src/pattern/refusal';
 import { userPath } from '../node/files';
-import { fallbackCraft } from './choose-material';
+import { inferCraft } from './choose-material';
 import type { Request } from './request';
 import { PALETTE_IDS } from './usage';
 
@@ -15,7 +15,7 @@ async function importPalette(request: Request): Promise<Palette> {
   const { readPalette } = await import('../node/read-palette');
   try {
     const draft = readPalette(path);
-    const craft = draft.craft ?? fallbackCraft(request);
+    const craft = draft.craft ?? inferCraft(request);
     return { ...draft, craft, id: path, kind: 'user', sourceId: null, updatedAt: new Date().toISOString() };
   } catch (error) {
     throw error instanceof Refusal ? new Refusal(`${request.palette}:\n${error.message}`) : error;

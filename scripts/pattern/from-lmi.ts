@@ -5,7 +5,7 @@ import { defaultMaterial } from '../../src/pattern/material';
 import type { Palette } from '../../src/pattern/palette';
 import type { Pattern } from '../../src/pattern/pattern';
 import { readFileWithin } from '../node/files';
-import { chooseMaterial, fallbackCraft } from './choose-material';
+import { chooseMaterial, inferCraft } from './choose-material';
 import type { Request, Say } from './request';
 
 export function fromLmi(path: string, request: Request, palette: Palette, say: Say): Pattern {
@@ -16,6 +16,6 @@ export function fromLmi(path: string, request: Request, palette: Palette, say: S
   const { style = pattern.style, ...forPictures } = request.options;
   if (Object.keys(forPictures).length > 0)
     say('An LMI file keeps its cells: conversion options apply only to pictures.');
-  const material = pattern.paletteId === null ? defaultMaterial(fallbackCraft(request)) : pattern.material;
+  const material = pattern.paletteId === null ? defaultMaterial(inferCraft(request)) : pattern.material;
   return { ...pattern, style, material: chooseMaterial(material, request) };
 }

@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import type { Palette } from '../../src/pattern/palette';
-import type { Pattern } from '../../src/pattern/pattern';
+import { tidyName, type Pattern } from '../../src/pattern/pattern';
 import { readFileStart } from '../node/files';
 import type { Request, Say } from './request';
 
@@ -18,8 +18,9 @@ export async function makePattern(
   palette: Palette,
   say: Say,
 ): Promise<Pattern> {
-  const make = isLmi(path)
+  const loadPattern = isLmi(path)
     ? (await import('./from-lmi')).fromLmi
     : (await import('./from-picture')).fromPicture;
-  return make(path, request, palette, say);
+  const pattern = await loadPattern(path, request, palette, say);
+  return { ...pattern, name: tidyName(request.title ?? '', pattern.name) };
 }

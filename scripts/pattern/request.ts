@@ -1,4 +1,5 @@
 import { without } from '../../src/formats/without';
+import { COLUMNS } from '../../src/pattern/cells';
 import { CRAFT_IDS, VARIANTS, type CraftId, type Variant } from '../../src/pattern/crafts';
 import { clamp, type Range } from '../../src/pattern/geometry';
 import { UNITS } from '../../src/pattern/material';
@@ -17,7 +18,7 @@ import { parseCommandLine } from '../node/command';
 
 export const FORMATS = ['lmi', 'pdf', 'png', 'csv', 'oxs', 'bricklink', 'rebrickable', 'schem'] as const;
 
-/** The command line, checked. `options` and `print` hold only what was typed. */
+/** The validated command line. `options` and `print` contain only the flags that were passed. */
 export interface Request {
   files: string[];
   out: string;
@@ -26,93 +27,105 @@ export interface Request {
   palette: string;
   craft: CraftId | undefined;
   variant: Variant | undefined;
+  boardCells: number | undefined;
+  /** Overrides the pattern name that is derived from the file name. */
+  title: string | undefined;
   options: Partial<ConversionOptions>;
   print: Partial<PrintOptions>;
 }
 
-/** Tells the user something about one file that does not stop it from being written. */
+/** Prints a non-fatal warning about one input file. */
 export type Say = (note: string) => void;
 
-const TEXT = { type: 'string' } as const;
-const SWITCH = { type: 'boolean' } as const;
+const STRING = { type: 'string' } as const;
+const BOOLEAN = { type: 'boolean' } as const;
 const OPTIONS = {
-  out: TEXT,
-  format: TEXT,
-  palette: TEXT,
-  craft: TEXT,
-  variant: TEXT,
-  columns: TEXT,
-  rows: TEXT,
-  method: TEXT,
-  dither: TEXT,
-  colours: TEXT,
-  style: TEXT,
-  'within-stock': SWITCH,
-  layout: TEXT,
-  paper: TEXT,
-  units: TEXT,
-  'grid-every': TEXT,
-  'no-codes': SWITCH,
-  mirrored: SWITCH,
-  'colour-at-a-time': SWITCH,
-  'black-and-white': SWITCH,
-  help: { ...SWITCH, short: 'h' },
+  out: STRING,
+  format: STRING,
+  palette: STRING,
+  craft: STRING,
+  variant: STRING,
+  'board-size': STRING,
+  title: STRING,
+  columns: STRING,
+  rows: STRING,
+  method: STRING,
+  dither: STRING,
+  colours: STRING,
+  style: STRING,
+  'within-stock': BOOLEAN,
+  layout: STRING,
+  paper: STRING,
+  units: STRING,
+  'grid-every': STRING,
+  'no-codes': BOOLEAN,
+  mirrored: BOOLEAN,
+  'colour-at-a-time': BOOLEAN,
+  'black-and-white': BOOLEAN,
+  help: { ...BOOLEAN, short: 'h' },
 } as const;
 
 type Values = ReturnType<typeof parseCommandLine<{ options: typeof OPTIONS }>>['values'];
 
-/** Sizes are only checked for sense here: the recipe clamps them, as in the app. */
+/** Sizes have no upper bound here, because the recipe clamps them as in the app. */
 const POSITIVE: Range = { min: 1, max: Infinity };
 
-function choice<Choice extends string>(
+function parseChoice<Choice extends string>(
   values: Values,
   name: keyof Values,
   choices: readonly Choice[],
 ): Choice | undefined {
-  const typed = values[name]?.toString();
-  const found = choices.find((known) => known.toLowerCase() === typed?.toLowerCase());
-  if (found || typed === undefined) return found;
-  throw new Refusal(`--${name} takes one of ${choices.join(', ')}, not "${typed}".`);
+  const value = values[name]?.toString();
+  const match = choices.find((choice) => choice.toLowerCase() === value?.toLowerCase());
+  if (match || value === undefined) return match;
+  throw new Refusal(`--${name} takes one of ${choices.join(', ')}, not "${value}".`);
 }
 
-function wholeNumber(values: Values, name: keyof Values, range: Range, orElse = ''): number | undefined {
-  const typed = values[name]?.toString();
-  if (typed === undefined) return undefined;
-  if (/^\d+$/.test(typed) && clamp(Number(typed), range) === Number(typed)) return Number(typed);
-  const end = range.max === Infinity ? 'up' : `to ${range.max}`;
-  throw new Refusal(`--${name} takes a whole number from ${range.min} ${end}${orElse}, not "${typed}".`);
+function parseInteger(
+  values: Values,
+  name: keyof Values,
+  range: Range,
+  alternatives = '',
+): number | undefined {
+  const value = values[name]?.toString();
+  if (value === undefined) return undefined;
+  if (/^\d+$/.test(value) && clamp(Number(value), range) === Number(value)) return Number(value);
+  const upperBound = range.max === Infinity ? 'up' : `to ${range.max}`;
+  throw new Refusal(
+    `--${name} takes a whole number from ${range.min} ${upperBound}${alternatives}, not "${value}".`,
+  );
 }
 
-function colorLimit(values: Values): ColorLimit | undefined {
-  const word = values.colours?.toLowerCase();
-  if (word === 'auto' || word === 'all') return word;
-  const count = wholeNumber(values, 'colours', { ...POSITIVE, min: PALETTE_COLORS.min }, ', auto or all');
+function parseColorLimit(values: Values): ColorLimit | undefined {
+  const keyword = values.colours?.toLowerCase();
+  if (keyword === 'auto' || keyword === 'all') return keyword;
+  const count = parseInteger(values, 'colours', { ...POSITIVE, min: PALETTE_COLORS.min }, ', auto or all');
   return count && clamp(count, PALETTE_COLORS);
 }
 
-function conversionOptions(values: Values): Partial<ConversionOptions> {
-  const columns = wholeNumber(values, 'columns', POSITIVE);
-  const rows = wholeNumber(values, 'rows', POSITIVE);
-  const ditherStrength = wholeNumber(values, 'dither', PERCENT);
+function parseConversionOptions(values: Values): Partial<ConversionOptions> {
+  const columns = parseInteger(values, 'columns', POSITIVE);
+  const rows = parseInteger(values, 'rows', POSITIVE);
+  const ditherStrength = parseInteger(values, 'dither', PERCENT);
   return without(undefined, {
     columns,
     rows,
     rowsAuto: (rows ?? columns) === undefined ? undefined : rows === undefined,
-    method: choice(values, 'method', METHODS),
+    method: parseChoice(values, 'method', METHODS),
     dither: ditherStrength === undefined ? undefined : ditherStrength > 0,
     ditherStrength,
-    colorLimit: colorLimit(values),
-    style: choice(values, 'style', STYLES),
+    colorLimit: parseColorLimit(values),
+    style: parseChoice(values, 'style', STYLES),
     withinStock: values['within-stock'],
   });
 }
 
-function printOptions(values: Values): Partial<PrintOptions> {
+function parsePrintOptions(values: Values): Partial<PrintOptions> {
   return without(undefined, {
-    layout: choice(values, 'layout', LAYOUTS),
-    paperSize: choice(values, 'paper', PAPER_SIZES),
-    units: choice(values, 'units', UNITS),
-    gridEvery: wholeNumber(values, 'grid-every', POSITIVE),
+    layout: parseChoice(values, 'layout', LAYOUTS),
+    paperSize: parseChoice(values, 'paper', PAPER_SIZES),
+    units: parseChoice(values, 'units', UNITS),
+    gridEvery: parseInteger(values, 'grid-every', POSITIVE),
     showCodes: values['no-codes'] ? false : undefined,
     mirrored: values.mirrored,
     colorAtATime: values['colour-at-a-time'],
@@ -128,11 +141,13 @@ export function readRequest(args: string[]): Request | 'help' {
   return {
     files: positionals,
     out: values.out,
-    format: choice(values, 'format', FORMATS) ?? 'lmi',
+    format: parseChoice(values, 'format', FORMATS) ?? 'lmi',
     palette: values.palette ?? FRESH_OPTIONS.paletteId,
-    craft: choice(values, 'craft', CRAFT_IDS),
-    variant: choice(values, 'variant', VARIANTS),
-    options: conversionOptions(values),
-    print: printOptions(values),
+    craft: parseChoice(values, 'craft', CRAFT_IDS),
+    variant: parseChoice(values, 'variant', VARIANTS),
+    boardCells: parseInteger(values, 'board-size', COLUMNS),
+    title: values.title,
+    options: parseConversionOptions(values),
+    print: parsePrintOptions(values),
   };
 }

@@ -17,6 +17,8 @@ Options left out take the app's fresh-install defaults.
   --palette ID|FILE    a built-in palette or a palette file (default ${FRESH_OPTIONS.paletteId})
   --craft NAME         the craft, in place of the palette's own
   --variant NAME       ${VARIANTS.join(', ')}
+  --board-size N       cells along a board or plate, ${COLUMNS.min} to ${COLUMNS.max} (default: the craft's)
+  --title TEXT         the pattern's name (default: the file's base name)
 
 Converting a picture:
   --columns N          ${COLUMNS.min} to ${COLUMNS.max} (default ${FRESH_OPTIONS.columns}, or a sprite's own width)

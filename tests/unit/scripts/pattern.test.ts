@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { writeLmi } from '../../../src/formats/lmi/write-lmi';
 import { cellsBy, patternOf } from '../../support/patterns';
+import { readPdf } from '../../support/read-pdf';
 import { drawn, Workspace } from './workspace';
 
 const HALVES = await drawn(16, 16, (x) => (x < 8 ? [0, 0, 0, 255] : [255, 255, 255, 255]))
@@ -53,6 +54,20 @@ test.each([
   expect(workspace.bytes(output).toString('latin1')).toContain(content);
 });
 
+test('--title sets the name inside the output file', async () => {
+  const workspace = new Workspace({ 'fox.lmi': lmiIn('lego') });
+  workspace.run('pattern fox.lmi --out . --format pdf --title Mum&Dad/2');
+  const [cover] = await readPdf(new Uint8Array(workspace.bytes('fox.pdf')));
+  expect(cover.items[0].text).toBe('Mum&Dad/2');
+});
+
+test('--board-size sets the board size of the printout', async () => {
+  const workspace = new Workspace({ 'fox.lmi': lmiIn('lego') });
+  workspace.run('pattern fox.lmi --out . --format pdf --board-size 48');
+  const [cover] = await readPdf(new Uint8Array(workspace.bytes('fox.pdf')));
+  expect(cover.text).toContain('Plates of 48 × 48');
+});
+
 test('reports each bad input without a stack trace, and still writes the others', () => {
   const workspace = new Workspace({
     'cut.png': HALVES.subarray(0, 70),
@@ -73,6 +88,7 @@ test.each([
   ['--palette hamma', 'neither a file nor a built-in palette: hama-midi,'],
   ['--format schem', 'is for the craft "Block game"'],
   ['--palette lego --variant floor', 'which has plate, tile'],
+  ['--palette dmc --board-size 29', 'which has no boards'],
 ])('refuses %s', (flags, message) => {
   const result = new Workspace({ 'halves.png': HALVES }).run(`pattern halves.png --out out ${flags}`);
   expect(result).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining(message) });
