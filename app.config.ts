@@ -3,6 +3,8 @@ import { version } from './package.json';
 
 const BACKGROUND_COLOR = '#131619';
 const APP_ID = 'app.pixelbeadpatternmaker';
+/** Both stores reject an upload unless this is higher than in the previous one. */
+const BUILD_NUMBER = 1;
 
 const UNUSED_PERMISSIONS = [
   'CAMERA',
@@ -40,6 +42,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDisplayName: 'Pixel Beads' },
@@ -55,6 +58,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -70,6 +74,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 140, backgroundColor: BACKGROUND_COLOR },
     ],
+    // A right-to-left layout would mirror the crop frame's position, but not the Skia canvas or touch coordinates.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [
       'expo-image-picker',
