@@ -42,3 +42,8 @@ export function boundsOf({ width, height }: Size): Rect {
 export function contains(rect: Rect, { x, y }: Point): boolean {
   return x >= rect.x && y >= rect.y && x < rect.x + rect.width && y < rect.y + rect.height;
 }
+
+export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
+  'worklet';
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}

@@ -47,7 +47,7 @@ export function LoadingIndicator({ label }: { label: string }): ReactNode {
 export function Banner({ message, children }: { message: string; children?: ReactNode }): ReactNode {
   const theme = useTheme();
   return (
-    <Row gap="s" pad="xs" style={[styles.banner, { backgroundColor: theme.surface }]}>
+    <Row gap="s" style={[styles.banner, { backgroundColor: theme.surface }]}>
       <Icon name="warning" color={theme.danger} size={20} />
       <Text role="alert" variant="small" style={styles.bannerText}>
         {message}
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   message: { maxWidth: 320 },
-  banner: { minHeight: TOUCH_TARGET, paddingLeft: SPACE.m },
+  banner: { minHeight: TOUCH_TARGET, padding: SPACE.xs, paddingLeft: SPACE.m },
   bannerText: { flex: 1 },
   bar: { height: 4, borderRadius: 2 },
 });

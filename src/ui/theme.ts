@@ -5,7 +5,7 @@ const LIGHT = {
   isDark: false,
   background: '#E6EAEE',
   surface: '#FBFCFD',
-  control: '#DCE2E7',
+  control: '#D4DBE1',
   track: '#7C8893',
   text: '#161B20',
   secondaryText: '#4E5A65',
@@ -30,7 +30,7 @@ export const DARK: Theme = {
   accent: '#4FD6C8',
   onAccent: '#06211E',
   danger: '#FF9A94',
-  gridBackground: '#464E56',
+  gridBackground: '#68717A',
   scrim: 'rgba(0,0,0,0.65)',
 };
 

@@ -27,9 +27,9 @@ const SHAPE_SOURCES: Record<CellShape, string> = {
     float thickness = mix(0.2, 0.135, detailLevel);
     float overEdge = length(float2(over, max(under - 0.47, 0.0)));
     float underEdge = length(float2(under, max(over - 0.47, 0.0)));
-    float3 cloth = mix(getGapColor(color), background, 0.35);
-    float3 below = mix(cloth, color * (0.96 - 0.2 * pow(underEdge / thickness, 3.0)), getCoverage(underEdge, thickness));
-    float3 cross = mix(below, color * (1.03 - 0.2 * pow(overEdge / thickness, 3.0)), getCoverage(overEdge, thickness));
+    float3 cloth = mix(getGapColor(color), background, mix(0.1, 0.4, detailLevel));
+    float3 below = mix(cloth, color * (1.01 - 0.2 * pow(underEdge / thickness, 3.0)), getCoverage(underEdge, thickness));
+    float3 cross = mix(below, color * (1.08 - 0.2 * pow(overEdge / thickness, 3.0)), getCoverage(overEdge, thickness));
     return mix(cross, color, getCoverage(length(p), 0.33) * labelOpacity);`,
 };
 
@@ -52,7 +52,7 @@ const buildShaderSource = (shape: CellShape): string => `
   uniform float bandTop;
 
   float getCoverage(float distance, float edge) { return saturate((edge - distance) / pixel + 0.5); }
-  float3 getGapColor(float3 color) { return mix(color * 0.72, background, mix(0.1, 0.8, detailLevel)); }
+  float3 getGapColor(float3 color) { return mix(color * 0.78, background, mix(0.1, 0.8, detailLevel)); }
   float3 getContrastColor(float3 color) { return float3(step(dot(color * color, float3(0.21, 0.72, 0.07)), 0.21)); }
   float3 shadeCell(float2 p, float3 color) { ${SHAPE_SOURCES[shape]} }
 
@@ -87,7 +87,13 @@ const buildShaderSource = (shape: CellShape): string => `
 
     bool inArea = all(greaterThanEqual(cell, focusArea.xy)) && all(lessThan(cell, focusArea.zw));
     bool inColor = focusSlot.x < 0.0 || (color.a > 0.0 && metadata.xy == focusSlot);
-    return half4(mix(background, result, inArea ? (inColor ? 1.0 : 0.16) : 0.12), 1.0);
+    // Outlines the focused colour if it is too similar to the background to stand out.
+    if (inArea && inColor && focusSlot.x >= 0.0 && metadata.z == 0.0) {
+      float border = 1.0 - getCoverage(fromCenter, 0.5 - max(pixel, 0.05));
+      float similarity = 1.0 - smoothstep(0.3, 0.4, distance(color.rgb, background));
+      result = mix(result, getContrastColor(background), 0.85 * border * similarity);
+    }
+    return half4(mix(background, result, inArea && inColor ? 1.0 : 0.2), 1.0);
   }`;
 
 const effects = new Map<CellShape, SkRuntimeEffect>();

@@ -1,5 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { clamp, type Rect, type Size } from '../../pattern/geometry';
+import { clamp, inflateRect, type Rect, type Size } from '../../pattern/geometry';
 import type { Graphics } from '../graphics';
 import { BAND_ROWS } from './cell-bands';
 import { drawRulers } from './rulers';
@@ -48,8 +48,10 @@ function getGridLines(step: number, { columns, rows }: GridScene): Rect[] {
   return lines;
 }
 
-function getBorderLines({ x, y, width, height }: Rect): Rect[] {
+/** Returns the four sides of `area`, moved outwards by `outset` cells so that they do not cover it. */
+function getBorderLines(area: Rect, outset: number): Rect[] {
   'worklet';
+  const { x, y, width, height } = inflateRect(area, outset);
   return [
     { x, y, width, height: 0 },
     { x, y: y + height, width, height: 0 },
@@ -79,7 +81,9 @@ export function drawGrid(
   const drawLines = (lines: Rect[], strokes: (typeof GRID_LINE)[]): void => {
     for (const { color, width } of strokes) {
       paint.setColor(Skia.Color(color));
-      for (const line of lines.map((cells) => toCanvasRect(cells, width)).filter(isVisible))
+      // Whole device pixels keep all lines equally thick.
+      const snappedWidth = Math.round(width * scene.pixelRatio) / scene.pixelRatio;
+      for (const line of lines.map((cells) => toCanvasRect(cells, snappedWidth)).filter(isVisible))
         canvas.drawRect(line, paint);
     }
   };
@@ -103,7 +107,8 @@ export function drawGrid(
 
   if (scene.gridEvery) drawLines(getGridLines(scene.gridEvery, scene), [GRID_LINE]);
   if (scene.boardCells) drawLines(getGridLines(scene.boardCells, scene), BOARD_EDGE);
-  if (scene.outlined) drawLines(getBorderLines(scene.outlined), OUTLINE);
+  if (scene.outlined)
+    drawLines(getBorderLines(scene.outlined, OUTLINE[0].width / 2 / view.cellSize), OUTLINE);
   if (scene.rulers) drawRulers(Skia, canvas, paint, scene, scene.rulers, view, size);
   paint.dispose();
 }

@@ -14,7 +14,7 @@ import { copyPixels, createWhiteBitmap } from './bitmap';
 const TARGET_PIXELS = 3_500_000;
 const CELL_PIXELS: Range = { min: 12, max: 48 };
 /** The on-screen cell size whose level of detail the image uses. */
-const CELL_POINTS = 11;
+const CELL_POINTS = 8.5;
 /** Grey, so that white pieces stand out from empty cells. */
 const BACKGROUND: Rgb = { r: 214, g: 219, b: 224 };
 const MARGIN = 32;

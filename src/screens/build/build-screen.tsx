@@ -23,6 +23,7 @@ function Builder({ template }: TemplateProps): ReactNode {
   const isSaved = useAppSelector(selectIsSaved);
   const build = useBuild(template);
   const { boards, position, step } = build;
+  const board = boards[position.board];
   const progress = progressOf(template);
 
   useEffect(() => dispatch(keepAwake()), [dispatch]);
@@ -39,9 +40,11 @@ function Builder({ template }: TemplateProps): ReactNode {
   const grid = (
     <TemplateGrid
       pattern={template}
-      initialArea={boards[position.board]}
-      focus={step ?? { area: boards[position.board], color: null }}
+      // Row by row, only the board's width has to fit, and the view follows the current row.
+      initialArea={position.order === 'row' ? { ...board, height: 1 } : board}
+      focus={step ?? { area: board, color: null }}
       outlined={position.order === 'row' ? step?.area : null}
+      boardCells={template.material.boardCells}
       marks={template.done}
       marksAreTicks
       caption={<BoardChoice template={template} build={build} />}

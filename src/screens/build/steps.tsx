@@ -60,17 +60,23 @@ export function RowStep({ template: { cells, colors, done }, build, step }: Step
         </Hint>
       );
     const color = colors[run.color];
+    const name = color.name || color.code;
     const isDone = countLeft(done, cellsOfTask(cells, run)) === 0;
+    const tone = isDone ? 'secondaryText' : 'text';
     return (
       <Touchable
         key={x}
         role="checkbox"
+        label={`${width} ${name}`}
         checked={isDone}
         onPress={() => build.toggleTask(run)}
         style={[styles.run, { backgroundColor: theme.control }]}
       >
+        <Text variant="heading" tone={tone}>
+          {width}
+        </Text>
         {isDone ? <CheckMark on /> : <Swatch size={26} color={color} label={labels[run.color]} />}
-        <Text tone={isDone ? 'secondaryText' : 'text'}>{`${width} ${color.name || color.code}`}</Text>
+        <Hint tone={tone}>{name}</Hint>
       </Touchable>
     );
   };
@@ -96,7 +102,7 @@ const styles = StyleSheet.create({
   run: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
+    gap: SPACE.s - 2,
     minHeight: 48,
     maxWidth: '100%',
     paddingHorizontal: SPACE.s,

@@ -10,8 +10,12 @@ import { goBack } from '../shared/navigation';
 import { useAppDispatch } from '../shared/store-hooks';
 import { OptionsPanel } from './options-panel';
 
+const HEIGHT_FRACTION = 0.56;
+const MAX_CONTENT_HEIGHT = 430;
+
 export function useOptionsSheetHeight(): number {
-  return Math.round(0.56 * useWindowDimensions().height);
+  const maxHeight = MAX_CONTENT_HEIGHT + useSafeAreaInsets().bottom;
+  return Math.min(maxHeight, Math.round(HEIGHT_FRACTION * useWindowDimensions().height));
 }
 
 /** The Options route on narrow screens. Wide screens render `OptionsPanel` inside the Workspace. */

@@ -11,7 +11,7 @@ import { ListRow } from '../../ui/layout/group';
 import { List } from '../../ui/layout/list';
 import { NameSheet } from '../../ui/layout/name-sheet';
 import { Screen, Toolbar } from '../../ui/layout/screen';
-import { Sheet } from '../../ui/layout/sheet';
+
 import { Swatch } from '../../ui/swatch';
 import { SPACE } from '../../ui/theme';
 import { goBack, openPaletteScreen } from '../shared/navigation';
@@ -19,7 +19,7 @@ import { NoMatches } from '../shared/no-matches';
 import { useAppDispatch } from '../shared/store-hooks';
 import { ColorEditor } from './color-editor';
 import { ColorFilter } from './color-filter';
-import { CraftChoice } from './craft-choice';
+import { CraftSheet } from './craft-sheet';
 import { describeColor } from './describe-color';
 import { withPalette, type PaletteProps } from './with-palette';
 
@@ -51,12 +51,11 @@ function PaletteEditor({ palette }: PaletteProps): ReactNode {
       />
     ),
     craft: (
-      <Sheet title="Craft" onClose={closeSheet}>
-        <CraftChoice
-          value={palette.craft}
-          onChange={(craft) => dispatch(changePalette(palette.id, () => ({ craft })))}
-        />
-      </Sheet>
+      <CraftSheet
+        onClose={closeSheet}
+        value={palette.craft}
+        onChange={(craft) => dispatch(changePalette(palette.id, () => ({ craft })))}
+      />
     ),
   };
 

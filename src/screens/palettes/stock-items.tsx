@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Size } from '../../pattern/geometry';
 import { codeAndName, QUANTITY, type PaletteColor } from '../../pattern/palette';
 import { changeColors } from '../../state/palettes/actions';
@@ -21,19 +21,22 @@ interface StockItemProps {
 
 export const StockTile = memo(function StockTile({ paletteId, color }: StockItemProps): ReactNode {
   const dispatch = useAppDispatch();
+  const theme = useTheme();
   const { code, name, enabled } = color;
   return (
     <Touchable
       role="checkbox"
-      hasSelectionBorder
+
       label={codeAndName(color)}
       checked={enabled}
       onPress={() => dispatch(changeColors(paletteId, [code], { enabled: !enabled }))}
-      style={[styles.tile, { backgroundColor: useTheme().surface }]}
+      style={[styles.tile, enabled && { backgroundColor: theme.surface }]}
     >
-      <Swatch color={color} size={44}>
-        {enabled && <Icon name="check" color={getContrastColor(color)} />}
-      </Swatch>
+      <View style={styles.swatchBox}>
+        <Swatch color={color} size={enabled ? 44 : 32}>
+          {enabled && <Icon name="check" color={getContrastColor(color)} />}
+        </Swatch>
+      </View>
       <Hint tone="text" numberOfLines={1} maxFontSizeMultiplier={1}>
         {code}
       </Hint>
@@ -72,5 +75,6 @@ export const QuantityRow = memo(function QuantityRow({ paletteId, color }: Stock
 
 const styles = StyleSheet.create({
   tile: { height: STOCK_TILE.height, alignItems: 'center', justifyContent: 'center' },
+  swatchBox: { height: 46, justifyContent: 'center' },
   quantity: { width: 104, textAlign: 'right' },
 });

@@ -11,6 +11,7 @@ const DURATION_MS = { success: 2500, error: 7000, info: 6000 };
 const BELOW_HEADER = TOUCH_TARGET + SPACE.m;
 
 const TOAST_STYLES = {
+  toastContainerStyle: { width: '100%', maxWidth: 480, alignSelf: 'center' },
   style: { backgroundColor: DARK.control, borderRadius: RADIUS, padding: SPACE.m },
   titleStyle: { ...TYPE.strong, color: DARK.text, fontWeight: 'normal' },
   descriptionStyle: { ...TYPE.small, color: DARK.text },

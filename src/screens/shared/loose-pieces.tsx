@@ -7,7 +7,9 @@ import { craftOf } from '../../pattern/material';
 import type { Pattern } from '../../pattern/pattern';
 import { createZeroGrid } from '../../pattern/template';
 import { counted } from '../../pattern/wording';
+import { noticeShown } from '../../state/activity/slice';
 import { editTemplate } from '../../state/template/editing';
+import { stepUndone } from '../../state/template/slice';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback';
 import { useAppDispatch } from './store-hooks';
@@ -47,10 +49,20 @@ export function useLoosePieces({ cells, material }: Pattern): LoosePieces | null
 export function LoosePiecesBanner({ loose }: { loose: LoosePieces | null }): ReactNode {
   const dispatch = useAppDispatch();
   if (!loose) return null;
+  const connectPieces = (): void => {
+    dispatch(editTemplate({ kind: 'connect' }));
+    dispatch(
+      noticeShown({
+        tone: 'info',
+        title: 'The pieces are connected',
+        button: { label: 'Undo', action: stepUndone('edit') },
+      }),
+    );
+  };
   return (
     <Banner message={`${counted(loose.count, ['piece', 'pieces'])} would fall off after ironing`}>
       <Button label={loose.marks ? 'Hide' : 'Show'} onPress={loose.toggleMarks} />
-      <Button label="Connect" onPress={() => dispatch(editTemplate({ kind: 'connect' }))} />
+      <Button label="Connect" onPress={connectPieces} />
     </Banner>
   );
 }

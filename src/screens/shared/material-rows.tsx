@@ -41,7 +41,7 @@ export function MaterialRows({
       {(board || onCloth) && (
         <SegmentedRow
           label={base}
-          choices={boardChoices}
+          choices={[...boardChoices].sort((first, second) => first.label.localeCompare(second.label))}
           getLabel={({ label }) => (boardChoices.length > 1 ? label : `Standard, ${label}`)}
           value={boardChoices.find(
             (choice) => choice.boardCells === boardCells && choice.pitchMm === pitchMm,

@@ -20,7 +20,7 @@ const MAX_HEIGHT_FRACTION = 0.2;
 function ChartRow({ entry: { color, count }, label }: { entry: ColorCount; label: string }): ReactNode {
   return (
     <Row accessible role="listitem" gap="s" style={styles.row}>
-      <Swatch size={30} color={color} label={label} />
+      <Swatch size={30} color={color} label={label === color.code ? undefined : label} />
       <Text variant="strong" style={styles.fixed}>
         {color.code}
       </Text>

@@ -26,13 +26,15 @@ export function NumberRow({
   step = 1,
   onChange,
 }: NumberRowProps): ReactNode {
-  const [inputText, setInputText] = useState<string | null>(null);
+  const [draft, setDraft] = useState<{ text: string; baseValue: number } | null>(null);
+  // The draft is discarded if another control changes `value` while the input is focused.
+  const inputText = draft?.baseValue === value ? draft.text : null;
   const roundValue = (number: number): number => Number(number.toFixed(decimals));
   const typedValue = parseFloat(inputText?.replace(',', '.') ?? '');
   const current = Number.isNaN(typedValue) ? value : typedValue;
 
   function commitValue(next: number): void {
-    setInputText(null);
+    setDraft(null);
     if (!Number.isNaN(next)) onChange(clamp(roundValue(next), range));
   }
 
@@ -53,7 +55,7 @@ export function NumberRow({
         value={inputText ?? String(roundValue(value))}
         inputMode={decimals > 0 ? 'decimal' : 'numeric'}
         selectTextOnFocus
-        onChangeText={setInputText}
+        onChangeText={(text) => setDraft({ text, baseValue: value })}
         onBlur={() => commitValue(typedValue)}
         onSubmitEditing={() => commitValue(typedValue)}
         style={styles.number}

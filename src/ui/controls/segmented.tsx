@@ -6,6 +6,8 @@ import { Text, TIGHT_TEXT_SCALE } from '../text';
 import { RADIUS, SPACE, TOUCH_TARGET, useTheme } from '../theme';
 import { Touchable } from './touchable';
 
+const MAX_FULL_SIZE_SEGMENTS = 4;
+
 interface SegmentedProps<Value> {
   label: string;
   choices: readonly Value[];
@@ -41,7 +43,11 @@ export function Segmented<Value>({
           onPress={() => onChange(choice)}
           style={[styles.segment, choice === value && { backgroundColor: theme.surface }]}
         >
-          <Text tone={choice === value ? 'accent' : 'text'} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          <Text
+            variant={choices.length > MAX_FULL_SIZE_SEGMENTS ? 'small' : 'body'}
+            tone={choice === value ? 'accent' : 'text'}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          >
             {getLabel(choice)}
           </Text>
         </Touchable>
@@ -64,7 +70,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACE.s - 2,
+    paddingHorizontal: SPACE.gap,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,7 +1,7 @@
-import { useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useId, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+
 import { clamp, type Range } from '../../pattern/geometry';
 import { bindArrowKeys, getKeyboardProps } from '../input/keys';
 import { GroupCell } from '../layout/group';
@@ -11,6 +11,10 @@ import { Text } from '../text';
 import { TOUCH_TARGET, useTheme } from '../theme';
 
 const THUMB_SIZE = 26;
+
+/** iOS maps only `accessibilityRole` to the trait that lets VoiceOver change the value. */
+const SLIDER_ROLE =
+  Platform.OS === 'web' ? ({ role: 'slider' } as const) : ({ accessibilityRole: 'adjustable' } as const);
 
 interface SliderProps {
   label: string;
@@ -25,7 +29,7 @@ interface SliderProps {
 export function Slider({ label, value, range, onChange, track }: SliderProps): ReactNode {
   const theme = useTheme();
   const id = useId();
-  const dragCount = useSharedValue(0);
+  const [dragCount, setDragCount] = useState(0);
   const [size, onLayout] = useLayoutRect();
   const span = range.max - range.min;
   const position = `${(100 * (clamp(value, range) - range.min)) / span}%` as const;
@@ -37,13 +41,13 @@ export function Slider({ label, value, range, onChange, track }: SliderProps): R
       Math.round(range.min + (span * (x - THUMB_SIZE / 2)) / (size.width - THUMB_SIZE)),
       range,
     );
-    if (next !== value) onChange(next, `${id}${dragCount.get()}`);
+    if (next !== value) onChange(next, `${id}${dragCount}`);
   };
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
-    .onBegin(() => dragCount.set(dragCount.get() + 1))
+    .onBegin(() => setDragCount((count) => count + 1))
     .onUpdate(moveThumb)
     .onEnd(moveThumb);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(8).onEnd(moveThumb);
@@ -52,7 +56,7 @@ export function Slider({ label, value, range, onChange, track }: SliderProps): R
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        {...SLIDER_ROLE}
         tabIndex={0}
         aria-label={label}
         aria-valuemin={range.min}

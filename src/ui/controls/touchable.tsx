@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { getKeyboardProps } from '../input/keys';
 import { RADIUS, SELECTION_BORDER, useTheme } from '../theme';
 
@@ -39,6 +39,8 @@ export function Touchable({
       {...(role === 'tab' ? { 'aria-selected': checked } : { 'aria-checked': checked })}
       {...(role !== 'button' && getKeyboardProps({ ' ': onPress }))}
       disabled={disabled}
+      // Unlike a browser, a phone keeps an input focused on a press elsewhere, so its value would not be committed.
+      onPressIn={Platform.OS === 'web' ? undefined : Keyboard.dismiss}
       onPress={() => onPress?.()}
       style={({ pressed }) => [
         { outlineOffset: -SELECTION_BORDER },

@@ -12,16 +12,26 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { areaOf, sizeOf } from '../../pattern/cells';
-import { centerOf, contains, type Point, type Rect } from '../../pattern/geometry';
+import { centerOf, contains, inflateRect, type Point, type Rect } from '../../pattern/geometry';
 import { EmptyState, LoadingIndicator } from '../feedback';
 import { bindArrowKeys, getKeyboardProps } from '../input/keys';
 import { useTouches, type Movement, type StrokePhase } from '../input/use-touches';
 import { useWheel } from '../input/use-wheel';
 import { useLayoutRect } from '../layout/use-layout';
 import { GraphicsContext } from './graphics-context';
-import { GridCanvas } from './grid-canvas';
+import { GridCanvas, type Viewport } from './grid-canvas';
 import type { GridContent } from './use-scene';
-import { getCellAt, fitViewport, moveViewport, scrollIntoView, getContentRect } from './viewport';
+import {
+  clampViewport,
+  getCellAt,
+  fitViewport,
+  moveViewport,
+  scrollIntoView,
+  getContentRect,
+} from './viewport';
+
+/** Cells of context kept visible around the outlined area. */
+const REVEAL_MARGIN_CELLS = 1;
 
 export interface GridHandle {
   zoomBy(factor: number): void;
@@ -62,7 +72,14 @@ export function GridView({
   const window = getContentRect(size ?? { width: 0, height: 0 });
   const viewport = useSharedValue(fitViewport(fitArea, window));
 
-  const zoomToFit = (): void => viewport.set(fitViewport(fitArea, window));
+  const outlined = cursor ?? content.outlined;
+  const revealOutline = (view: Viewport): void => {
+    const revealed = outlined
+      ? scrollIntoView(view, inflateRect(outlined, REVEAL_MARGIN_CELLS), window)
+      : view;
+    viewport.set(clampViewport(revealed, grid, window));
+  };
+  const zoomToFit = (): void => revealOutline(fitViewport(fitArea, window));
   const onMove = (movement: Movement): void => {
     'worklet';
     viewport.set(moveViewport(viewport.get(), movement, grid, window));
@@ -71,14 +88,11 @@ export function GridView({
     onMove({ from: point, to: point, factor });
   useImperativeHandle(ref, () => ({ zoomBy, zoomToFit }));
 
+  const reveal = useEffectEvent(() => outlined && revealOutline(viewport.get()));
+  useEffect(() => void reveal(), [outlined?.x, outlined?.y]);
+
   const refit = useEffectEvent(zoomToFit);
   useEffect(() => refit(), [size?.width, size?.height, fitArea.x, fitArea.y, fitArea.width, fitArea.height]);
-
-  const outlined = cursor ?? content.outlined;
-  const reveal = useEffectEvent(
-    () => outlined && viewport.set(scrollIntoView(viewport.get(), outlined, window)),
-  );
-  useEffect(() => void reveal(), [outlined?.x, outlined?.y]);
 
   const gesture = useTouches({
     onMove,

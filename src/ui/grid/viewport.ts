@@ -54,6 +54,10 @@ export function moveViewport(
   };
 }
 
+export function clampViewport(view: Viewport, grid: GridSize, window: Rect): Viewport {
+  return moveViewport(view, { from: view, to: view, factor: 1 }, grid, window);
+}
+
 /** Pans the minimum distance that makes `cells` visible, on each axis where they fit. */
 export function scrollIntoView(view: Viewport, cells: Rect, window: Rect): Viewport {
   const clampOffset = (

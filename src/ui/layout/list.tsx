@@ -13,8 +13,6 @@ interface ListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
-  /** Removes the horizontal padding. */
-  flush?: boolean;
 }
 
 /** A virtualised list. */
@@ -27,7 +25,6 @@ export function List<Item>({
   header,
   footer,
   empty,
-  flush,
 }: ListProps<Item>): ReactNode {
   return (
     <LegendList
@@ -47,8 +44,8 @@ export function List<Item>({
       ListFooterComponent={footer}
       ListFooterComponentStyle={footer && { paddingTop: SPACE.m }}
       ListEmptyComponent={empty}
-      style={{ flex: 1 }}
-      contentContainerStyle={flush ? undefined : { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m }}
+      style={{ flex: 1, marginBottom: SPACE.gap }}
+      contentContainerStyle={{ paddingLeft: SPACE.m, paddingRight: SPACE.m, paddingBottom: SPACE.m }}
     />
   );
 }

@@ -37,7 +37,12 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: theme.background }}>
       {useIsFocused() && <StatusBar style="auto" />}
-      <Column grow role="main" style={[useSafePadding(), !fullWidth && readingWidth]}>
+      <Column
+        grow
+        role="main"
+        importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
+        style={[useSafePadding(), !fullWidth && readingWidth]}
+      >
         <Row gap="xs" pad="xs">
           <IconButton icon="back" label="Back" onPress={onBack} />
           <Column grow>
