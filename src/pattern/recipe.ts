@@ -19,16 +19,25 @@ export function chosenMethod(method: Method, facts: PictureFacts): Exclude<Metho
   return method === 'automatic' ? facts.kind : method;
 }
 
-/** Changes options, keeping auto rows and the frame's shape in step so that cells stay square. */
+/** Clamps the grid size, recomputes auto rows and reshapes the crop to match, so that cells stay square. */
+export function syncGridSize(recipe: Recipe): Recipe {
+  const { framing, options } = recipe;
+  const { subject } = framing;
+  const columns = clamp(options.columns, COLUMNS);
+  const unclampedRows = options.rowsAuto
+    ? Math.round((columns * subject.height) / subject.width)
+    : options.rows;
+  const rows = clamp(unclampedRows, ROWS);
+  const aspect = options.rowsAuto && rows === unclampedRows ? aspectOf(subject) : columns / rows;
+  const crop = reshapedCrop(framing, aspect);
+  return { ...recipe, framing: { ...framing, crop }, options: { ...options, columns, rows } };
+}
+
+/** Only a size option in `change` recomputes rows, because a stretched sprite's rows differ from auto rows. */
 export function withOptions(recipe: Recipe, change: Partial<ConversionOptions>): Recipe {
-  const wanted = { ...recipe.options, ...change };
-  const columns = clamp(wanted.columns, COLUMNS);
-  const { subject } = recipe.framing;
-  const wantedRows = wanted.rowsAuto ? Math.round((columns * subject.height) / subject.width) : wanted.rows;
-  const rows = clamp(wantedRows, ROWS);
-  const aspect = wanted.rowsAuto && rows === wantedRows ? aspectOf(subject) : columns / rows;
-  const crop = reshapedCrop(recipe.framing, aspect);
-  return { ...recipe, framing: { ...recipe.framing, crop }, options: { ...wanted, columns, rows } };
+  const changed = { ...recipe, options: { ...recipe.options, ...change } };
+  const changesSize = 'columns' in change || 'rows' in change || 'rowsAuto' in change;
+  return changesSize ? syncGridSize(changed) : changed;
 }
 
 /** The size of one sprite pixel in the oriented picture. */
@@ -68,10 +77,8 @@ export function startingRecipe(facts: PictureFacts, defaults: ConversionOptions)
   const whole = boundsOf(facts);
   const dither = defaults.dither && (defaults.method !== 'automatic' || facts.kind === 'photo');
   const framing = { orientation: UPRIGHT, subject: whole, crop: whole };
-  const recipe = withOptions(
-    { framing, adjustments: UNADJUSTED, options: defaults },
-    { dither, rowsAuto: true },
-  );
+  const options = { ...defaults, dither, rowsAuto: true };
+  const recipe = syncGridSize({ framing, adjustments: UNADJUSTED, options });
   if (facts.kind === 'pixel-art' && chosenMethod(defaults.method, facts) === 'pixel-art') {
     const { x, y, width, height } = facts.grid;
     return cellPerSpritePixel(recipe, facts.grid, { x, y, width, height });

@@ -2,9 +2,11 @@ import { aspectOf, fillWidth, fitWidth, limitZoomFactor, withAspect, withinReach
 import { boundsOf, centerOf, rectAround, type Point, type Rect } from './geometry';
 import { orientRect, orientSize, UPRIGHT, type Orientation } from './orientation';
 import { UNADJUSTED, type PictureFacts } from './picture';
-import { cellPerSpritePixel, spritePixelSize, withOptions, type Recipe } from './recipe';
+import { cellPerSpritePixel, chosenMethod, spritePixelSize, syncGridSize, type Recipe } from './recipe';
 
+/** Ignores a non-finite `crop` (a gesture on a zero-size view), which JSON could not store. */
 export function withCrop(recipe: Recipe, crop: Rect): Recipe {
+  if (![crop.x, crop.y, crop.width, crop.height].every(Number.isFinite)) return recipe;
   return { ...recipe, framing: { ...recipe.framing, crop: withinReach(crop, recipe.framing.subject) } };
 }
 
@@ -52,19 +54,24 @@ export function framedOn(recipe: Recipe, facts: PictureFacts, subject: Rect): Re
   if (isCellPerPixel(recipe, facts)) return cellPerSpritePixel(recipe, facts.grid, subject);
   const { framing, options } = recipe;
   if (!options.rowsAuto) return fitted({ ...recipe, framing: { ...framing, subject } });
-  return withOptions({ ...recipe, framing: { ...framing, subject, crop: subject } }, {});
+  return syncGridSize({ ...recipe, framing: { ...framing, subject, crop: subject } });
 }
 
-/** The picture as it was loaded, with the options as they are now. */
+/** Restores the initial framing and adjustments, keeping the current options. */
 export function withPictureReset(recipe: Recipe, facts: PictureFacts): Recipe {
-  const upright = {
-    ...recipe,
-    adjustments: UNADJUSTED,
-    framing: { ...recipe.framing, orientation: UPRIGHT },
-  };
-  if (!isCellPerPixel(recipe, facts)) return framedOn(upright, facts, boundsOf(facts));
+  const { framing, options } = recipe;
+  const upright = { ...recipe, adjustments: UNADJUSTED, framing: { ...framing, orientation: UPRIGHT } };
+  if (facts.kind !== 'pixel-art') return framedOn(upright, facts, boundsOf(facts));
+
   const { x, y, width, height } = facts.grid;
-  return cellPerSpritePixel(upright, facts.grid, { x, y, width, height });
+  const spriteBounds = { x, y, width, height };
+  // Compares column counts, because `isCellPerPixel` is false after any zoom.
+  const hasSpriteSize =
+    cellPerSpritePixel(recipe, facts.grid, framing.subject).options.columns === options.columns;
+  if (hasSpriteSize || isCellPerPixel(recipe, facts))
+    return cellPerSpritePixel(upright, facts.grid, spriteBounds);
+  const usesSpriteGrid = chosenMethod(options.method, facts) === 'pixel-art';
+  return framedOn(upright, facts, usesSpriteGrid ? spriteBounds : boundsOf(facts));
 }
 
 function reoriented(
@@ -91,5 +98,5 @@ export function rotated(recipe: Recipe, facts: PictureFacts): Recipe {
   const turned = reoriented(recipe, facts, { ...UPRIGHT, quarterTurns: 1 }, after);
   return isCellPerPixel(recipe, facts)
     ? cellPerSpritePixel(turned, facts.grid, turned.framing.subject)
-    : withOptions(turned, {});
+    : syncGridSize(turned);
 }

@@ -1,6 +1,6 @@
-import type { Cells } from '../cells';
+import { areaOf, type Cells } from '../cells';
 import type { Rgb } from '../color';
-import type { Point } from '../geometry';
+import { contains, type Point } from '../geometry';
 import type { GridState } from '../template';
 import { connectPieces } from './loose-pieces';
 import { addOutline } from './outline';
@@ -17,14 +17,13 @@ export type Edit =
   | { kind: 'mirror' }
   | { kind: 'connect' };
 
-function fill(cells: Cells, { x, y }: Point, color: number): Cells {
+function fillRegion(cells: Cells, start: Point, color: number): Cells {
+  if (!contains(areaOf(cells), start)) return cells;
   const grid = flatten(cells);
-  const region = regionFrom(grid, y * grid.columns + x, (value) => value === cells[y][x]);
-  return paint(
-    cells,
-    region.map((place) => pointAt(grid, place)),
-    color,
-  );
+  const startIndex = start.y * grid.columns + start.x;
+  const region = regionFrom(grid, startIndex, (value) => value === grid.values[startIndex]);
+  const points = region.map((index) => pointAt(grid, index));
+  return paint(cells, points, color);
 }
 
 /** A changed cell has to be made again, so it loses its tick. */
@@ -46,7 +45,7 @@ export function applyEdit(before: GridState, colors: readonly Rgb[], edit: Edit)
     case 'paint':
       return withCells(before, paint(cells, edit.points, edit.color));
     case 'fill':
-      return withCells(before, fill(cells, edit.at, edit.color));
+      return withCells(before, fillRegion(cells, edit.at, edit.color));
     case 'replace':
       return withCells(
         before,
