@@ -38,17 +38,20 @@ const savePalettes: Thunk<Promise<void>> = async (dispatch, getState) => {
     if (palette !== stored) await dispatch(storePalette(palette));
 };
 
-const saveSessionAndPictures: Thunk<Promise<void>> = async (dispatch, getState, services) => {
-  const { sessions, storedSession, unsavedPictures, device } = services;
+const saveSession: Thunk<Promise<void>> = async (_, getState, services) => {
+  const { sessions, storedSession, pictureFile } = services;
   const contents = selectSession(getState());
-  if (contents !== storedSession?.contents) {
-    const session = { ...contents, savedAt: new Date().toISOString() };
-    // If another tab has replaced this session record, a new record is added.
-    const file =
-      (storedSession && (await sessions.replace(storedSession.file, session))) ??
-      (await sessions.add(session));
-    services.storedSession = { file, contents };
-  }
+  if (contents === storedSession?.contents) return;
+  const session = { ...contents, savedAt: new Date().toISOString() };
+  const replacedFile = storedSession && (await sessions.replace(storedSession.file, session));
+  services.storedSession = { file: replacedFile ?? (await sessions.add(session)), contents };
+  // Another tab that replaced or removed this session may also have garbage-collected its picture.
+  if (replacedFile === null && pictureFile) services.unsavedPictures.set(pictureFile.id, pictureFile.bytes);
+};
+
+/** The session is written first, so that a stored picture is always referenced. */
+const saveSessionAndPictures: Thunk<Promise<void>> = async (dispatch, _, { unsavedPictures, device }) => {
+  await dispatch(saveSession);
   if (unsavedPictures.size > 0) await dispatch(removeUnusedPictures());
   for (const [id, bytes] of unsavedPictures) {
     await device.files.add('pictures', id, bytes);

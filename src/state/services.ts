@@ -20,6 +20,8 @@ export interface Services {
   /** Serialises storage access, so that saves from one app instance never conflict. */
   enqueueStorageJob: EnqueueJob;
   picture?: LoadedPicture;
+  /** The Workspace picture's encoded bytes, kept because another tab may garbage-collect its file. */
+  pictureFile?: { id: string; bytes: Uint8Array };
   unsavedPictures: Map<string, Uint8Array>;
   /** The preview's conversion, shared with Create. */
   conversion?: { join: () => Work<Conversion>; abortController: AbortController };

@@ -16,9 +16,9 @@ type StoredSession = Session & { file: string };
 function reopenTemplate({ unsavedTemplate, savedTemplateId }: Session): Thunk<Promise<void>> {
   return async (dispatch, _, { templates }) => {
     if (unsavedTemplate) dispatch(templateOpened({ template: unsavedTemplate, file: null }));
-    const file = savedTemplateId && (await templates.findLatestFile(savedTemplateId));
-    const reading = file ? await templates.read(file) : null;
-    if (file && reading?.status === 'ok') dispatch(templateOpened({ template: reading.value, file }));
+    if (savedTemplateId === null) return;
+    const latest = await templates.readLatest(savedTemplateId);
+    if (latest.status === 'ok') dispatch(templateOpened({ template: latest.value, file: latest.file }));
   };
 }
 
@@ -37,7 +37,7 @@ function recoverOtherSessions(reopened: Session, others: StoredSession[]): Thunk
           }),
         );
       }
-      await sessions.remove(file);
+      await sessions.removeFile(file);
     }
   };
 }

@@ -5,7 +5,12 @@ export type FileSystem = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'Pat
 
 /** The leading dot hides it in the iOS shared documents directory. */
 const ROOT_DIRECTORY = '.library';
-const TEMPORARY_FILE = '.temporary';
+
+/**
+ * `write` is not atomic, and on Android 7 neither is `rename` (it copies, then deletes).
+ * A file `name` is therefore committed only once `TEMPORARY_PREFIX + name` no longer exists.
+ */
+const TEMPORARY_PREFIX = '.temporary-';
 
 export function createPhoneFileStore({ Directory, File, Paths }: FileSystem): FileStore {
   // Only relative names are stored, because `Paths.document` changes with app updates.
@@ -19,37 +24,59 @@ export function createPhoneFileStore({ Directory, File, Paths }: FileSystem): Fi
     if (file.exists) file.delete();
   }
 
-  function tryRemoveFile(directory: StorageDirectory, name: string): void {
-    try {
-      removeFile(directory, name);
-    } catch {
-      // Safe to ignore: the next save overwrites the temporary file, and the next listing removes an old revision.
-    }
+  /** Does nothing if `name` is committed. */
+  function rollBackWrite(directory: StorageDirectory, name: string): void {
+    if (!getFile(directory, TEMPORARY_PREFIX + name).exists) return;
+    removeFile(directory, name);
+    removeFile(directory, TEMPORARY_PREFIX + name);
+  }
+
+  function writeFile(directory: StorageDirectory, name: string, contents: string | Uint8Array): void {
+    const temporaryFile = getFile(directory, TEMPORARY_PREFIX + name);
+    temporaryFile.write(contents);
+    // Android writes a typed array with one `FileChannel.write` call, and ignores a short write.
+    if (typeof contents !== 'string' && temporaryFile.size !== contents.length)
+      throw new Error(`ENOSPC: wrote ${temporaryFile.size} of ${contents.length} bytes to ${name}.`);
+    temporaryFile.rename(name);
+    // Android 7 ignores a failure to delete the source of a rename.
+    removeFile(directory, TEMPORARY_PREFIX + name);
   }
 
   return {
     async list(directory) {
-      const entries = getDirectory(directory).exists ? getDirectory(directory).list() : [];
-      return entries.map(({ name }) => name).filter((name) => !name.startsWith('.'));
+      if (!getDirectory(directory).exists) return [];
+      const names = getDirectory(directory)
+        .list()
+        .map(({ name }) => name);
+      const uncommittedNames = names
+        .filter((name) => name.startsWith(TEMPORARY_PREFIX))
+        .map((name) => name.slice(TEMPORARY_PREFIX.length));
+      for (const name of uncommittedNames) tryCleanUp(() => rollBackWrite(directory, name));
+      return names.filter((name) => !name.startsWith('.') && !uncommittedNames.includes(name));
     },
     readText: async (directory, name) => getFile(directory, name).text(),
     readBytes: async (directory, name) => getFile(directory, name).bytes(),
     async add(directory, name, contents, replaces) {
+      rollBackWrite(directory, name);
       if (getFile(directory, name).exists || (replaces && !getFile(directory, replaces).exists)) return false;
       getDirectory(directory).create({ intermediates: true, idempotent: true });
       try {
-        // `write` is not atomic, so the file is renamed to `name` only once it is complete.
-        const temporaryFile = getFile(directory, TEMPORARY_FILE);
-        temporaryFile.write(contents);
-        temporaryFile.rename(name);
+        writeFile(directory, name, contents);
       } catch (error) {
-        tryRemoveFile(directory, TEMPORARY_FILE);
-        tryRemoveFile(directory, name);
+        tryCleanUp(() => rollBackWrite(directory, name));
         throw error;
       }
-      if (replaces) tryRemoveFile(directory, replaces);
+      if (replaces) tryCleanUp(() => removeFile(directory, replaces));
       return true;
     },
     remove: async (directory, name) => removeFile(directory, name),
   };
+}
+
+function tryCleanUp(cleanUp: () => void): void {
+  try {
+    cleanUp();
+  } catch {
+    // The next listing removes uncommitted files and old revisions.
+  }
 }

@@ -4,12 +4,31 @@ import { STORAGE_DIRECTORIES, type FileStore, type StorageDirectory } from '../d
 type Contents = string | Uint8Array<ArrayBuffer>;
 
 export function createBrowserFileStore(databaseName: string): FileStore {
-  let opening: Promise<IDBPDatabase> | undefined;
-  const getDatabase = (): Promise<IDBPDatabase> =>
-    (opening ??= openDB(databaseName, 1, {
+  let connection: Promise<IDBPDatabase> | undefined;
+
+  async function openDatabase(): Promise<IDBPDatabase> {
+    const database = await openDB(databaseName, 1, {
       upgrade: (created) => STORAGE_DIRECTORIES.forEach((directory) => created.createObjectStore(directory)),
-      terminated: () => (opening = undefined),
-    }));
+      // An open connection would block a newer app version in another tab from upgrading the database.
+      blocking() {
+        database.close();
+        connection = undefined;
+      },
+      terminated() {
+        connection = undefined;
+      },
+    });
+    return database;
+  }
+
+  /** A failed connection is not cached, so that the next call retries. */
+  function getDatabase(): Promise<IDBPDatabase> {
+    connection ??= openDatabase().catch((error: unknown) => {
+      connection = undefined;
+      throw error;
+    });
+    return connection;
+  }
 
   async function readContents(directory: StorageDirectory, name: string): Promise<Contents> {
     const contents: Contents | undefined = await (await getDatabase()).get(directory, name);

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { COLUMNS, EMPTY, ROWS, type Cells } from '../../pattern/cells';
+import { COLUMNS, ROWS, type Cells } from '../../pattern/cells';
 import { cachedByRow } from '../../pattern/row-cache';
 
 /** "3*12 4 -1*5" is twelve cells of colour 3, one of colour 4 and five empty ones. */
@@ -13,15 +13,16 @@ const rowToText = cachedByRow((row) => {
   return runs.join(' ');
 });
 
-const ROW_TEXT = /^(-1|\d{1,3})(\*\d{1,3})?( (-1|\d{1,3})(\*\d{1,3})?){0,127}$/;
+const ROW_TEXT = /^(-1|\d{1,3})(\*[1-9]\d{0,2})?( (-1|\d{1,3})(\*[1-9]\d{0,2})?){0,127}$/;
 
-function rowFromText(text: string): number[] {
+/** Stops one cell past `COLUMNS.max`, so that an oversized row is rejected without being expanded. */
+function parseRow(text: string): number[] {
   const row: number[] = [];
   for (const run of text.split(' ')) {
     const value = parseInt(run, 10);
-    const star = run.indexOf('*');
-    for (let left = star < 0 ? 1 : Number(run.slice(star + 1)); left > 0 && row.length <= COLUMNS.max; left--)
-      row.push(value);
+    const separatorIndex = run.indexOf('*');
+    const runLength = separatorIndex < 0 ? 1 : Number(run.slice(separatorIndex + 1));
+    for (let count = 0; count < runLength && row.length <= COLUMNS.max; count++) row.push(value);
   }
   return row;
 }
@@ -30,17 +31,11 @@ export function gridToText(cells: Cells): string[] {
   return cells.map(rowToText);
 }
 
+/** Parses a rectangular grid within the size limits. */
 export const gridFromText = v.pipe(
   v.array(v.pipe(v.string(), v.regex(ROW_TEXT))),
   v.minLength(ROWS.min),
   v.maxLength(ROWS.max),
-  v.mapItems(rowFromText),
-  v.check(([first]) => first.length > 0 && first.length <= COLUMNS.max),
+  v.mapItems(parseRow),
+  v.check((rows) => rows.every((row) => row.length === rows[0].length && row.length <= COLUMNS.max)),
 );
-
-export function isGridLike(grid: Cells, model: Cells, valueLimit: number): boolean {
-  return (
-    grid.length === model.length &&
-    grid.every((row) => row.length === model[0].length && Math.max(EMPTY, ...row) < valueLimit)
-  );
-}

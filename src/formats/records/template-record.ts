@@ -1,9 +1,20 @@
 import * as v from 'valibot';
+import { EMPTY } from '../../pattern/cells';
 import { STYLES } from '../../pattern/options';
 import { BUILD_ORDERS, type Template } from '../../pattern/template';
 import { colors, count, material, recipe, recordId, timestamp } from './fields';
-import { gridFromText, gridToText, isGridLike } from './grid-text';
+import { gridFromText, gridToText } from './grid-text';
 import { recordFormat } from './record';
+
+function hasValidColorIndices(template: Template): boolean {
+  return template.cells.every((row) => Math.max(...row) < template.colors.length);
+}
+
+/** `done` must have the size of `cells`, and only a filled cell can be ticked. */
+function hasValidTicks({ cells, done }: Template): boolean {
+  if (done.length !== cells.length || done[0].length !== cells[0].length) return false;
+  return done.every((row, y) => row.every((tick, x) => tick === 0 || (tick === 1 && cells[y][x] !== EMPTY)));
+}
 
 export const templateSchema: v.GenericSchema<unknown, Template> = v.pipe(
   v.object({
@@ -23,10 +34,7 @@ export const templateSchema: v.GenericSchema<unknown, Template> = v.pipe(
     cells: gridFromText,
     done: gridFromText,
   }),
-  v.check(
-    ({ cells, done, colors: snapshot }) =>
-      isGridLike(cells, cells, snapshot.length) && isGridLike(done, cells, 2),
-  ),
+  v.check((template) => hasValidColorIndices(template) && hasValidTicks(template)),
 );
 
 export function templateToJson(template: Template): object {

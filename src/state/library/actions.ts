@@ -16,6 +16,12 @@ import { renderThumbnail } from '../thumbnail';
 import { listTemplates, removeUnusedPictures } from './listing';
 import { libraryChanged, type TemplateSummary } from './slice';
 
+const READ_ERROR_MESSAGES = {
+  damaged: 'It is damaged. It has been left as it is.',
+  newer: 'It is from a newer version. Update the app to open it.',
+  missing: 'It has been deleted.',
+};
+
 /** Enqueues `change`, then refreshes the template list even if it fails. */
 function changeLibrary<Result>(
   { dispatch, services }: TaskContext,
@@ -29,11 +35,9 @@ async function readLatestRevision(
   { services: { templates } }: TaskContext,
   listed: string,
 ): Promise<{ file: string; template: Template }> {
-  const file = await templates.findLatestFile(getRecordId(listed));
-  const reading = file === undefined ? undefined : await templates.read(file);
-  if (!file || reading?.status !== 'ok')
-    throw new Refusal(file ? 'It is damaged. It has been left as it is.' : 'It has been deleted.');
-  return { file, template: reading.value };
+  const latest = await templates.readLatest(getRecordId(listed));
+  if (latest.status !== 'ok') throw new Refusal(READ_ERROR_MESSAGES[latest.status]);
+  return { file: latest.file, template: latest.value };
 }
 
 export function refreshLibrary(): Task {
@@ -110,7 +114,7 @@ export function deleteSavedTemplate(listed: TemplateSummary): Task {
       return;
     await changeLibrary(context, async () => {
       const id = getRecordId(listed.file);
-      await services.templates.remove((await services.templates.findLatestFile(id)) ?? listed.file);
+      await services.templates.removeRecord(listed.file);
       if (getRecordId(getState().template.file ?? '') === id) dispatch(templateClosed());
       await dispatch(removeUnusedPictures());
     });

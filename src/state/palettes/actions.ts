@@ -18,20 +18,21 @@ import { paletteChanged, paletteRemoved } from './slice';
 
 type PaletteChange = (palette: Palette) => Partial<Pick<Palette, 'name' | 'craft' | 'colors'>>;
 
-/** The first change to a built-in palette creates a user copy and selects it. */
+/** The first change to a built-in palette creates a user copy, which receives all later changes. */
 export function changePalette(id: string, change: PaletteChange): Thunk {
   return (dispatch, getState) => {
     const original = findEditablePalette(getState(), id);
     if (!original) return;
     const isBuiltIn = original.kind === 'builtin';
-    const copyName = (): string => unusedName(`${original.name} (custom)`, selectPalettes(getState()));
-    const own: Palette = isBuiltIn
-      ? { ...original, id: createRecordId(), kind: 'user', sourceId: original.id, name: copyName() }
+    const getCopyName = (): string => unusedName(`${original.name} (custom)`, selectPalettes(getState()));
+    const userPalette: Palette = isBuiltIn
+      ? { ...original, id: createRecordId(), kind: 'user', sourceId: original.id, name: getCopyName() }
       : original;
-    dispatch(paletteChanged({ ...own, ...change(own), updatedAt: new Date().toISOString() }));
-    if (isBuiltIn) dispatch(choosePalette(own.id));
+    dispatch(paletteChanged({ ...userPalette, ...change(userPalette), updatedAt: new Date().toISOString() }));
+    const workspaceUsesBuiltIn = selectOptions(getState()).paletteId === userPalette.sourceId;
+    if (isBuiltIn || workspaceUsesBuiltIn) dispatch(choosePalette(userPalette.id));
     if (isBuiltIn && getState().settings.paletteId === original.id)
-      void dispatch(changeSettings({ paletteId: own.id }));
+      void dispatch(changeSettings({ paletteId: userPalette.id }));
   };
 }
 
@@ -107,7 +108,7 @@ export function deletePalette({ id, name }: Palette): Task<boolean> {
       return false;
     await services.enqueueStorageJob(async () => {
       const file = getState().palettes.items.find(({ palette }) => palette.id === id)?.file;
-      if (file) await services.palettes.remove(file);
+      if (file) await services.palettes.removeRecord(file);
       dispatch(paletteRemoved(id));
     });
     const paletteId = selectPalette(getState(), id).id;

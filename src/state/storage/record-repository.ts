@@ -12,6 +12,9 @@ export interface RecordListing<Item> {
   unreadable: UnreadableRecord[];
 }
 
+export type LatestRevision<Value> =
+  { status: 'ok'; file: string; value: Value } | { status: Unreadable | 'missing' };
+
 export function createRecordId(): string {
   return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 }
@@ -36,10 +39,15 @@ export class RecordRepository<Value> {
     return this.format.read(await this.files.readText(this.directory, file).catch(() => ''));
   }
 
-  /** The newest revision's file. */
-  async findLatestFile(id: string): Promise<string | undefined> {
-    const revisions = (await this.files.list(this.directory)).filter((file) => getRecordId(file) === id);
-    return revisions.sort((first, second) => getRevision(second) - getRevision(first))[0];
+  /** Returns the newest readable revision of record `id`, which is the one that `listRecords` lists. */
+  async readLatest(id: string): Promise<LatestRevision<Value>> {
+    let status: Unreadable | undefined;
+    for (const file of (await this.listRevisions(id)).reverse()) {
+      const reading = await this.read(file);
+      if (reading.status === 'ok') return { ...reading, file };
+      status ??= reading.status;
+    }
+    return { status: status ?? 'missing' };
   }
 
   async add(value: Value, id = createRecordId()): Promise<string> {
@@ -53,8 +61,24 @@ export class RecordRepository<Value> {
     return (await this.files.add(this.directory, next, this.format.write(value), file)) ? next : null;
   }
 
-  remove(file: string): Promise<void> {
+  removeFile(file: string): Promise<void> {
     return this.files.remove(this.directory, file);
+  }
+
+  /**
+   * Removes the record that `listedFile` is a revision of, keeping any later revision that is unreadable.
+   * The oldest revision is removed first, so that an interrupted removal cannot revert the record to it.
+   */
+  async removeRecord(listedFile: string): Promise<void> {
+    const id = getRecordId(listedFile);
+    const latest = await this.readLatest(id);
+    const lastRevision = Math.max(
+      getRevision(listedFile),
+      latest.status === 'ok' ? getRevision(latest.file) : 0,
+    );
+    for (const file of await this.listRevisions(id)) {
+      if (getRevision(file) <= lastRevision) await this.removeFile(file);
+    }
   }
 
   /** Maps every record with `describe`, reading only files that are not in `known`. */
@@ -81,6 +105,12 @@ export class RecordRepository<Value> {
     return { items: await this.removeOldRevisions(items), unreadable };
   }
 
+  /** Oldest first. */
+  private async listRevisions(id: string): Promise<string[]> {
+    const files = (await this.files.list(this.directory)).filter((file) => getRecordId(file) === id);
+    return files.sort((first, second) => getRevision(first) - getRevision(second));
+  }
+
   /** An interrupted save can leave the old revision next to the new one. */
   private async removeOldRevisions<Item extends { file: string }>(items: Item[]): Promise<Item[]> {
     const newest = new Map<string, Item>();
@@ -92,7 +122,7 @@ export class RecordRepository<Value> {
           ? [otherRevision, item]
           : [item, otherRevision];
       newest.set(id, kept);
-      if (dropped) await this.remove(dropped.file).catch(() => undefined);
+      if (dropped) await this.removeFile(dropped.file).catch(() => undefined);
     }
     return [...newest.values()];
   }

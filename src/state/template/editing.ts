@@ -1,3 +1,4 @@
+import { EMPTY } from '../../pattern/cells';
 import { applyEdit, type Edit } from '../../pattern/edits/edit';
 import { paint } from '../../pattern/edits/paint';
 import type { Point } from '../../pattern/geometry';
@@ -42,7 +43,7 @@ export function selectCanDeductStock(state: State): boolean {
 export function offerToDeductStock(): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     const [template, stock] = [requireTemplate(getState()), selectStock(getState())];
-    if (!stock) return;
+    if (!stock || template.stockDeducted) return;
     const used = counted(progressOf(template).total, craftOf(template.material).piece);
     const message = `Take the ${used} that you used out of your stock in “${stock.name}”?`;
     if (
@@ -63,12 +64,13 @@ export function offerToDeductStock(): Thunk<Promise<void>> {
   };
 }
 
-/** `points` are filled cells. */
+/** Ignores `points` that are empty cells. */
 export function setTicks(points: readonly Point[], ticked: boolean): Thunk {
   return (dispatch, getState) => {
-    const before = requireTemplate(getState()).done;
-    const done = paint(before, points, Number(ticked));
-    if (done === before) return;
+    const before = requireTemplate(getState());
+    const filledPoints = points.filter(({ x, y }) => before.cells[y]?.[x] !== EMPTY);
+    const done = paint(before.done, filledPoints, Number(ticked));
+    if (done === before.done) return;
     dispatch(stepTaken({ kind: 'tick', change: { done } }));
     if (selectCanDeductStock(getState())) void dispatch(offerToDeductStock());
   };

@@ -7,11 +7,13 @@ import { nameFromFile } from '../../pattern/pattern';
 import type { PictureFacts } from '../../pattern/picture';
 import { spriteExceedsLimits, startingRecipe, withOptions, type Recipe } from '../../pattern/recipe';
 import { isCellPerPixel } from '../../pattern/reframe';
+import { Refusal } from '../../pattern/refusal';
 import { askQuestion } from '../activity/questions';
 import { noticeShown } from '../activity/slice';
 import { createTask, type Task, type TaskContext } from '../activity/task';
 import { saveChanges } from '../autosave';
 import type { Thunk } from '../root';
+import type { Services } from '../services';
 import { createRecordId } from '../storage/record-repository';
 import { selectStartingOptions } from './selectors';
 import { pendingRestoreChanged, pictureOpened, pictureShown } from './slice';
@@ -64,7 +66,10 @@ function openPicture(source: PictureSource): Task {
       dispatch(createInitialRecipe(facts)),
     );
     const [copy] = await Promise.all([cleanCopy, opening]);
-    if (copy) services.unsavedPictures.set(id, copy);
+    if (copy) {
+      services.pictureFile = { id, bytes: copy };
+      services.unsavedPictures.set(id, copy);
+    }
     await dispatch(saveChanges());
   });
 }
@@ -99,25 +104,37 @@ export function subscribeToDroppedPictures(onDrop: () => void): Thunk<(() => voi
     });
 }
 
+async function readPictureBytes({ device, unsavedPictures }: Services, id: string): Promise<Uint8Array> {
+  try {
+    return unsavedPictures.get(id) ?? (await device.files.readBytes('pictures', id));
+  } catch {
+    throw new Refusal('The picture is no longer stored. Choose it again from your photos.');
+  }
+}
+
 export function reopenPicture({
   pictureId,
   pictureName,
   recipe,
 }: NonNullable<Session['workspace']>): Task<boolean> {
   return createTask(ERROR_TITLE, async (context) => {
-    const { device, unsavedPictures } = context.services;
+    const { services } = context;
     context.showBusy('Opening the picture');
-    const bytes = unsavedPictures.get(pictureId) ?? (await device.files.readBytes('pictures', pictureId));
-    const { pixels } = await device.pictures.decodeStored(bytes);
+    const bytes = await readPictureBytes(services, pictureId);
+    const { pixels } = await services.device.pictures.decodeStored(bytes);
     await loadIntoWorkspace(context, pixels, pictureId, pictureName, () => recipe);
+    services.pictureFile = { id: pictureId, bytes };
     return true;
   });
 }
 
 export function reopenLastPicture(): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { pendingRestore } = getState().workspace;
-    if (pendingRestore && !(await dispatch(reopenPicture(pendingRestore))))
+    const { pendingRestore, pendingOptions } = getState().workspace;
+    if (!pendingRestore) return;
+    // A palette can be selected on another screen before the Workspace is first shown.
+    const recipe = withOptions(pendingRestore.recipe, pendingOptions);
+    if (!(await dispatch(reopenPicture({ ...pendingRestore, recipe }))))
       dispatch(pendingRestoreChanged(null));
   };
 }
