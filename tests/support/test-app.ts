@@ -93,6 +93,13 @@ export function eraseCell(app: TestApp, x: number, y: number): Promise<void> {
   return waitUntilIdle();
 }
 
+/** Creates an unsaved template with one hand edit. */
+export async function createEditedTemplate(app: TestApp): Promise<Template> {
+  await createUnsavedTemplate(app);
+  await eraseCell(app, 0, 0);
+  return getTemplate(app);
+}
+
 export async function listLibrary(app: TestApp): Promise<RecordListing<TemplateSummary>> {
   await app.dispatch(refreshLibrary());
   await waitUntilIdle();
