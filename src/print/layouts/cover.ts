@@ -23,8 +23,8 @@ export interface Cover {
 const TITLE_HEIGHT = 38;
 const GAP = 16;
 const CAPTION_HEIGHT = 13;
-/** In points. Keeps the picture's caption clear of the page map. */
-const MIN_PICTURE_WIDTH = 70;
+/** In points. Reserved for the caption above a picture or page map that is narrower than this. */
+const CAPTION_WIDTH = 70;
 const MAP_HEIGHT = 200;
 const MAP_WIDTH = { min: 130, max: 170 };
 
@@ -55,7 +55,7 @@ function planKey({ chart, options }: Job): { shape: KeyShape; coverColorCount: n
 function layOutOverview(patternArea: Rect, bounds: Rect): { picture: Grid; map: Grid } {
   const { x, y, width, height } = bounds;
   const pitch = pitchToFit(patternArea, { width: width - GAP - MAP_WIDTH.min, height });
-  const mapX = x + Math.max(MIN_PICTURE_WIDTH, patternArea.width * pitch) + GAP;
+  const mapX = x + Math.max(CAPTION_WIDTH, patternArea.width * pitch) + GAP;
   const maxMapSize = {
     width: Math.min(MAP_WIDTH.max, rightOf(bounds) - mapX - MAP_OVERHANG),
     height: Math.min(MAP_HEIGHT, height),
@@ -75,8 +75,9 @@ function findFreeAreas(body: Rect, picture: Rect, map: Rect): Rect[] {
     width: rightOf(body) - x,
     height: bottomOf(picture) - y,
   });
+  const mapWidth = Math.max(CAPTION_WIDTH, map.width + MAP_OVERHANG);
   return [
-    getAreaFrom(rightOf(map) + MAP_OVERHANG + GAP, map.y - CAPTION_HEIGHT),
+    getAreaFrom(map.x + mapWidth + GAP, map.y - CAPTION_HEIGHT),
     getAreaFrom(map.x, bottomOf(map) + GAP),
   ];
 }

@@ -47,6 +47,13 @@ describe('the standard layout', () => {
     expect(cover.text).toContain('Page map 2 3 4 5');
   });
 
+  it('keeps the instructions clear of the page map caption of a narrow pattern', async () => {
+    const [{ items }] = await readPdf(await print(speckled(8, 256, 5)));
+    const [caption] = items.filter(({ text }) => text === 'Page map');
+    const [instructions] = items.filter(({ text }) => text === 'How to use it');
+    expect(instructions.x).toBeGreaterThan(caption.x + caption.width);
+  });
+
   it('prints any cells where their numbers say they are', () =>
     fc.assert(
       fc.asyncProperty(
