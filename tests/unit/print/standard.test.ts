@@ -26,7 +26,7 @@ describe('the standard layout', () => {
     ]) {
       expect(pages[0].text).toContain(text);
     }
-    expect(pages[0].text).toContain('01 White (H01) 1,800 2');
+    expect(pages[0].text).toContain('01 White 1,800 2');
     expect(pages[0].text).toContain('Total: 2,400 beads in 2 colours 3 bags');
     expect(pages[1].text).toContain('Columns 1–40, rows 1–40');
     expect(pages[2].text).toContain('Columns 41–60, rows 1–40');
