@@ -1,39 +1,42 @@
 import type { Work } from '../../pattern/work';
-import { penalizedError, shortlist } from '../match/matches';
-import { paced } from '../match/pacing';
+import { runInBatches } from '../match/batches';
+import { getPenalizedError, RULE_PENALTY } from '../match/matches';
 import type { Ink } from '../match/rules';
-import type { Scene, Target } from '../match/targets';
-import { countInks } from '../stock';
+import type { MatchContext, Target } from '../match/targets';
 
-/** No colour is worth buying for this many cells or fewer, unless they would look plainly wrong without it. */
-const HANDFUL = 5;
-const PLAINLY_WORSE = 10;
+/** An ink with at most this many cells is rare. */
+const MAX_RARE_CELL_COUNT = 5;
+/** A rare ink is kept if removing it raises the colour difference of any of its cells by this much. */
+const MIN_ESSENTIAL_DIFFERENCE = 10;
 
-function differenceFrom(target: Target, inks: readonly Ink[]): number {
-  return Math.sqrt(penalizedError(shortlist(target, inks, 3)[0]));
+function getMinDifference(target: Target, inks: readonly Ink[]): number {
+  return Math.sqrt(Math.min(...inks.map((ink) => getPenalizedError(target, ink, RULE_PENALTY))));
 }
 
-export function cellsWith(cells: Int16Array, { index }: Ink): number[] {
+export function findCellsWithInk(cells: Int16Array, { index }: Ink): number[] {
   const found: number[] = [];
   for (let cell = cells.indexOf(index); cell >= 0; cell = cells.indexOf(index, cell + 1)) found.push(cell);
   return found;
 }
 
-/** The inks that the cells use, less those bought for a handful of cells that another would serve. */
-export function* withoutRareInks(cells: Int16Array, { targets, targetOf, palette }: Scene): Work<Ink[]> {
-  const counts = countInks(cells, palette.length);
+/** The inks used in `cells`, without the rare ones that others can replace. `counts` is the cell count per ink. */
+export function* filterRareInks(
+  cells: Int16Array,
+  counts: Int32Array,
+  { targets, targetIndices, palette }: MatchContext,
+): Work<Ink[]> {
   let kept = palette.filter(({ index }) => counts[index] > 0);
   const rare = kept
-    .filter(({ index }) => counts[index] <= HANDFUL)
+    .filter(({ index }) => counts[index] <= MAX_RARE_CELL_COUNT)
     .sort((first, second) => counts[first.index] - counts[second.index] || first.index - second.index);
-  yield* paced(rare.length, cells.length / 16 + HANDFUL * kept.length, (index) => {
+  yield* runInBatches(rare.length, 0.02 * cells.length + MAX_RARE_CELL_COUNT * kept.length, (index) => {
     const ink = rare[index];
     const others = kept.filter((other) => other !== ink);
-    const isServed = (cell: number): boolean => {
-      const target = targets[targetOf[cell]];
-      return differenceFrom(target, others) - differenceFrom(target, [ink]) < PLAINLY_WORSE;
+    const isReplaceable = (cell: number): boolean => {
+      const target = targets[targetIndices[cell]];
+      return getMinDifference(target, others) - getMinDifference(target, [ink]) < MIN_ESSENTIAL_DIFFERENCE;
     };
-    if (others.length > 0 && cellsWith(cells, ink).every(isServed)) kept = others;
+    if (findCellsWithInk(cells, ink).every(isReplaceable)) kept = others;
   });
   return kept;
 }

@@ -1,93 +1,42 @@
 import type { Work } from '../../pattern/work';
-import { matchOf, penalizedError, type Match } from '../match/matches';
-import type { Ink } from '../match/rules';
-import { paced, mapPaced } from '../match/pacing';
-import type { Target } from '../match/targets';
-import { bestBlend, costWith, type Blend } from './blend';
+import { runInBatches } from '../match/batches';
+import { getMixedCost, getSlope, optimizeBlend, type Blend } from './blend';
+import { getLoss, type Candidate } from './candidates';
 
-/** An ink that could be chosen, with its match for each sample. */
-export interface Candidate {
-  ink: Ink;
-  matches: Match[];
-}
-
-/** The inks chosen so far, and the best that each sample can make of them. */
+/** The candidates chosen so far, and each sample's best blend of them. */
 export interface Selection {
-  samples: readonly Target[];
-  grain: number;
   chosen: Candidate[];
-  blends: Blend[];
+  blends: readonly Blend[];
 }
 
-/** The difference from which a fault counts double, so that a small strong detail outweighs a faint cast. */
-const GLARING_DIFFERENCE = 20;
-
-/** What a squared error costs in one cell. */
-export function lossOf(error: number): number {
-  return Math.sqrt(error + 1) + error / GLARING_DIFFERENCE;
-}
-
-export function candidatesFor(
-  samples: readonly Target[],
-  inks: readonly Ink[],
-  penalty?: number,
-): Work<Candidate[]> {
-  return mapPaced(inks, samples.length, (ink) => {
-    const matches = samples.map((sample) => {
-      const match = matchOf(sample, ink);
-      // Lightness counts twice close up, so that every tone gets an ink of its own.
-      match.error = penalizedError(match, penalty) + match.l * match.l;
-      return match;
-    });
-    return { ink, matches };
-  });
-}
-
-/** How much the candidate would lower the loss of these samples. */
-export function gainOf(
-  { samples, blends, grain }: Selection,
-  { matches }: Candidate,
-  among: readonly number[],
-): number {
+/** The decrease in the saliency-weighted loss of `blends` if `candidate` were chosen. */
+export function getGain({ ink, cellErrors }: Candidate, blends: readonly Blend[]): number {
+  const { color } = ink;
   let gain = 0;
-  for (let index = 0; index < among.length; index++) {
-    const sample = among[index];
-    const blend = blends[sample];
-    const cost = costWith(blend, matches[sample], grain);
-    if (cost < blend.cost) gain += samples[sample].attention * (lossOf(blend.cost) - lossOf(cost));
+  for (let index = 0, count = blends.length; index < count; index++) {
+    const blend = blends[index];
+    const slope = getSlope(blend, color, cellErrors);
+    if (slope < 0) gain += blend.sample.saliency * (blend.loss - getLoss(getMixedCost(blend, color, slope)));
   }
   return gain;
 }
 
-function reblend({ chosen, blends, grain }: Selection, among: readonly number[]): Work<void> {
-  return paced(among.length, 2 + chosen.length / 2, (index) => {
-    const sample = among[index];
-    blends[sample] = bestBlend(
-      chosen.map(({ matches }) => matches[sample]),
-      grain,
-    );
-  });
+export function optimizeBlends(blends: readonly Blend[], chosen: readonly Candidate[]): Work<void> {
+  return runInBatches(blends.length, 3 + 0.5 * chosen.length, (index) =>
+    optimizeBlend(blends[index], chosen),
+  );
 }
 
-export function samplesWhere({ samples }: Selection, test: (sample: number) => boolean): number[] {
-  const found: number[] = [];
-  for (let sample = 0; sample < samples.length; sample++) if (test(sample)) found.push(sample);
-  return found;
-}
-
-export function add(selection: Selection, candidate: Candidate): Work<void> {
-  const { blends, grain, chosen } = selection;
-  const isHelped = (sample: number): boolean =>
-    chosen.length === 0 || costWith(blends[sample], candidate.matches[sample], grain) < blends[sample].cost;
-  const helped = samplesWhere(selection, isHelped);
+export function addCandidate({ chosen, blends }: Selection, candidate: Candidate): Work<void> {
+  const improvable = blends.filter((blend) => getSlope(blend, candidate.ink.color, candidate.cellErrors) < 0);
   chosen.push(candidate);
-  return reblend(selection, helped);
+  return optimizeBlends(improvable, chosen);
 }
 
-/** Returns the samples that were using it. Another ink must remain. */
-export function* remove(selection: Selection, candidate: Candidate): Work<number[]> {
-  const users = samplesWhere(selection, (sample) => selection.blends[sample].inks.includes(candidate.ink));
-  selection.chosen.splice(selection.chosen.indexOf(candidate), 1);
-  yield* reblend(selection, users);
-  return users;
+/** Returns the blends that used `candidate`. At least one other candidate must remain. */
+export function* removeCandidate({ chosen, blends }: Selection, candidate: Candidate): Work<Blend[]> {
+  const affected = blends.filter(({ candidates }) => candidates.includes(candidate));
+  chosen.splice(chosen.indexOf(candidate), 1);
+  yield* optimizeBlends(affected, chosen);
+  return affected;
 }

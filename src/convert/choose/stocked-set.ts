@@ -1,150 +1,158 @@
 import type { Work } from '../../pattern/work';
-import { leastBy } from '../match/matches';
+import { mapInBatches, runInBatches } from '../match/batches';
+import { findMinBy } from '../match/find-min';
+import { sumCellCounts } from '../match/histogram';
 import type { Ink } from '../match/rules';
-import { totalCells } from '../match/shades';
-import { mapPaced } from '../match/pacing';
-import { importanceOf, type Target } from '../match/targets';
-import { piecesOf, SCARCE_RULE_PENALTY } from '../stock';
-import type { Budget } from './best-set';
-import { candidatesFor, lossOf, type Candidate } from './selection';
+import { getMeanSaliency, type Target } from '../match/targets';
+import { LIMITED_STOCK_RULE_PENALTY, sumStock } from '../stock';
+import {
+  addToRankings,
+  allocateStock,
+  removeFromRankings,
+  type Allocation,
+  type AllocationProblem,
+} from './allocation';
+import { compareByGain, createCandidates, getLoss, type Candidate } from './candidates';
+import type { SetLimits } from './greedy-set';
 
-interface StockBudget extends Budget {
+interface StockLimits extends SetLimits {
   stock: readonly number[];
-  /** Whether more inks than `most` are used when those have too few pieces. */
-  mayExceed: boolean;
-}
-
-interface Problem {
-  /** Those that matter most come first, and are served first. */
-  samples: readonly Target[];
-  stock: readonly number[];
+  /** Whether the set may grow past `maxCount` while it has fewer pieces than the pattern has cells. */
+  canExceedMaxCount: boolean;
 }
 
 interface Trial {
   candidate: Candidate;
-  loss: number;
+  allocation: Allocation;
 }
 
-/** One cell without a piece outweighs any difference in looks. */
-const UNSERVED_LOSS = 1e9;
-const MAX_SWAPS = 16;
+const MAX_SWAP_COUNT = 16;
+/** Divided by the set's size to give the number of additions tried, because one ink matters less in a large set. */
+const TRIAL_BUDGET = 400;
 
-/** For each sample, the chosen inks from the best match to the worst. */
-function rank({ samples }: Problem, chosen: readonly Candidate[]): Work<Candidate[][]> {
-  return mapPaced([...samples.keys()], 2 * chosen.length, (sample) =>
-    [...chosen].sort(
-      (first, second) =>
-        first.matches[sample].error - second.matches[sample].error || first.ink.index - second.ink.index,
-    ),
-  );
-}
-
-/** The loss when each sample in turn takes the best pieces left, with one ink added or one dropped. */
-function lossWhenDealt(
-  { samples, stock }: Problem,
-  ranks: Candidate[][],
-  added?: Candidate,
-  dropped?: Candidate,
-): number {
-  const left = stock.slice();
-  if (dropped) left[dropped.ink.index] = 0;
-  let loss = 0;
-  samples.forEach(({ cells, attention }, sample) => {
-    let wanted = cells;
-    for (let place = 0; wanted > 0;) {
-      let match = ranks[sample][place]?.matches[sample];
-      const extra = added?.matches[sample];
-      if (extra && left[extra.ink.index] > 0 && (!match || extra.error < match.error)) match = extra;
-      else if (match) place++;
-      else break;
-      const taken = Math.min(wanted, left[match.ink.index]);
-      left[match.ink.index] -= taken;
-      wanted -= taken;
-      if (taken > 0) loss += (taken / cells) * attention * lossOf(match.error);
-    }
-    loss += wanted * UNSERVED_LOSS;
+/** The best of `candidates` for each sample, limited to the `count` with the highest estimated gain. */
+function* shortlistAdditions(
+  { samples }: AllocationProblem,
+  { sampleLosses }: Allocation,
+  candidates: readonly Candidate[],
+  count: number,
+): Work<readonly Candidate[]> {
+  if (candidates.length <= count) return candidates;
+  const worstIndices = [...samples.keys()]
+    .sort((first, second) => sampleLosses[second] - sampleLosses[first] || first - second)
+    .slice(0, 4 * count);
+  const scored = yield* mapInBatches(worstIndices, 0.1 * candidates.length, (sampleIndex) => {
+    const candidate = findMinBy(candidates, ({ cellErrors }) => cellErrors[sampleIndex]);
+    const gain =
+      sampleLosses[sampleIndex] - samples[sampleIndex].saliency * getLoss(candidate.cellErrors[sampleIndex]);
+    return { candidate, gain };
   });
-  return loss;
+  scored.sort(compareByGain);
+  return [...new Set(scored.map(({ candidate }) => candidate))].slice(0, count);
 }
 
-/** The best ink to add, or to drop, with the loss before and after. */
-function* bestChange(
-  problem: Problem,
-  chosen: readonly Candidate[],
-  options: readonly Candidate[],
-): Work<Trial & { before: number }> {
-  const ranks = yield* rank(problem, chosen);
-  const trials = yield* mapPaced(options, problem.samples.length * (1 + chosen.length / 8), (candidate) => ({
+function* findBestTrial(
+  problem: AllocationProblem,
+  change: 'added' | 'removed',
+  candidates: readonly Candidate[],
+): Work<Trial> {
+  const microseconds = problem.samples.length * (1 + 0.1 * problem.rankings[0].length);
+  const trials = yield* mapInBatches(candidates, microseconds, (candidate) => ({
     candidate,
-    loss: chosen.includes(candidate)
-      ? lossWhenDealt(problem, ranks, undefined, candidate)
-      : lossWhenDealt(problem, ranks, candidate),
+    allocation: allocateStock(problem, { [change]: candidate }),
   }));
-  return { ...leastBy(trials, ({ loss }) => loss), before: lossWhenDealt(problem, ranks) };
+  return findMinBy(trials, ({ allocation }) => allocation.loss);
 }
 
-/** Every piece that the limit allows, and the best colours in any places left, to be bought. */
-function fullestSet(
+/** The allowed set with the most pieces. Out-of-stock `preferred` inks fill any remaining slots. */
+function getMaxStockSet(
   palette: readonly Ink[],
-  best: readonly Ink[],
-  { stock, most, mayExceed }: StockBudget,
+  preferred: readonly Ink[],
+  { stock, maxCount, canExceedMaxCount }: StockLimits,
 ): Ink[] {
   return palette
-    .filter((ink) => stock[ink.index] > 0 || best.includes(ink))
+    .filter((ink) => stock[ink.index] > 0 || preferred.includes(ink))
+    .map((ink) => ({ ink, pieceCount: stock[ink.index], priority: Number(preferred.includes(ink)) }))
     .sort(
       (first, second) =>
-        stock[second.index] - stock[first.index] ||
-        Number(best.includes(second)) - Number(best.includes(first)) ||
-        first.index - second.index,
+        second.pieceCount - first.pieceCount ||
+        second.priority - first.priority ||
+        first.ink.index - second.ink.index,
     )
-    .slice(0, mayExceed ? palette.length : most);
+    .slice(0, canExceedMaxCount ? palette.length : maxCount)
+    .map(({ ink }) => ink);
 }
 
-/** Reworks the `best` set into one that has enough pieces, if any has, and makes the most of them. */
-export function* stockedSet(
+/** Adds and swaps candidates from `pool` until the set has enough pieces and no change gains `minGain`. */
+function* improveSet(
+  problem: AllocationProblem,
+  pool: readonly Candidate[],
+  initial: readonly Candidate[],
+  { stock, maxCount, minGain, canExceedMaxCount }: StockLimits,
+): Work<Ink[]> {
+  const cellCount = sumCellCounts(problem.samples);
+  const chosen = new Set(initial);
+  const getChosenInks = (): Ink[] => [...chosen].map(({ ink }) => ink);
+  yield* runInBatches(initial.length, 3 * problem.samples.length, (index) =>
+    addToRankings(problem, initial[index]),
+  );
+  let current = allocateStock(problem);
+  for (let swapCount = 0; chosen.size < pool.length;) {
+    const lacksPieces = sumStock(getChosenInks(), stock) < cellCount;
+    const unchosen = pool.filter((candidate) => !chosen.has(candidate));
+    // In a full set, only the ink with the most stock is certain to add more pieces than the one it replaces.
+    const minStock =
+      lacksPieces && chosen.size >= maxCount ? Math.max(...unchosen.map(({ ink }) => stock[ink.index])) : 0;
+    const eligible = unchosen.filter(({ ink }) => stock[ink.index] >= minStock);
+    const shortlist = yield* shortlistAdditions(
+      problem,
+      current,
+      eligible,
+      Math.ceil(TRIAL_BUDGET / (chosen.size + 1)),
+    );
+    const addition = yield* findBestTrial(problem, 'added', shortlist);
+    if (current.loss - addition.allocation.loss <= minGain) break;
+    addToRankings(problem, addition.candidate);
+    yield 0;
+    if (chosen.size < maxCount || (lacksPieces && canExceedMaxCount)) {
+      current = addition.allocation;
+    } else {
+      const removal = yield* findBestTrial(problem, 'removed', [...chosen]);
+      if (removal.allocation.loss >= current.loss || (!lacksPieces && ++swapCount > MAX_SWAP_COUNT)) break;
+      removeFromRankings(problem, removal.candidate);
+      chosen.delete(removal.candidate);
+      current = removal.allocation;
+    }
+    chosen.add(addition.candidate);
+  }
+  return getChosenInks();
+}
+
+/** Adapts the `preferred` set to the stock. The result has enough pieces whenever any allowed set has. */
+export function* chooseStockedSet(
   targets: readonly Target[],
   palette: readonly Ink[],
-  best: Ink[],
-  budget: StockBudget,
+  preferred: Ink[],
+  limits: StockLimits,
 ): Work<Ink[]> {
-  const { stock, most, leastGain, mayExceed } = budget;
-  const cells = totalCells(targets);
-  if (best.every((ink) => stock[ink.index] >= cells)) return best;
-  const fullest = fullestSet(palette, best, budget);
-  if (piecesOf(fullest, stock) < cells) return fullest;
+  const { stock } = limits;
+  const cellCount = sumCellCounts(targets);
+  if (preferred.every((ink) => stock[ink.index] >= cellCount)) return preferred;
+  const maxStockSet = getMaxStockSet(palette, preferred, limits);
+  if (sumStock(maxStockSet, stock) < cellCount) return maxStockSet;
+  yield 0;
 
   const samples = [...targets].sort(
     (first, second) =>
-      importanceOf(second) - importanceOf(first) || targets.indexOf(first) - targets.indexOf(second),
+      getMeanSaliency(second) - getMeanSaliency(first) || targets.indexOf(first) - targets.indexOf(second),
   );
-  const problem = { samples, stock };
-  const pool = yield* candidatesFor(
+  const problem: AllocationProblem = {
     samples,
-    palette.filter((ink) => stock[ink.index] > 0),
-    SCARCE_RULE_PENALTY,
-  );
-  let chosen = pool.filter(({ ink }) => best.includes(ink));
-  for (let swaps = 0; chosen.length < pool.length;) {
-    const isShort =
-      piecesOf(
-        chosen.map(({ ink }) => ink),
-        stock,
-      ) < cells;
-    const unchosen = pool.filter((candidate) => !chosen.includes(candidate));
-    // Only the most plentiful ink is sure to bring more pieces than the one that must make room for it.
-    const needsBulk = isShort && chosen.length >= most;
-    const leastPieces = needsBulk ? Math.max(...unchosen.map(({ ink }) => stock[ink.index])) : 0;
-    const options = unchosen.filter(({ ink }) => stock[ink.index] >= leastPieces);
-    const addition = yield* bestChange(problem, chosen, options);
-    if (addition.before - addition.loss <= leastGain) break;
-    const larger = [...chosen, addition.candidate];
-    if (larger.length <= most || (isShort && mayExceed)) {
-      chosen = larger;
-      continue;
-    }
-    const removal = yield* bestChange(problem, larger, chosen);
-    if (removal.loss >= addition.before || (!isShort && ++swaps > MAX_SWAPS)) break;
-    chosen = larger.filter((candidate) => candidate !== removal.candidate);
-  }
-  return chosen.map(({ ink }) => ink);
+    stock: Float64Array.from(stock),
+    rankings: samples.map(() => []),
+  };
+  const inStock = palette.filter((ink) => stock[ink.index] > 0);
+  const pool = yield* createCandidates(samples, inStock, LIMITED_STOCK_RULE_PENALTY);
+  const initial = pool.filter(({ ink }) => preferred.includes(ink));
+  return yield* improveSet(problem, pool, initial, limits);
 }

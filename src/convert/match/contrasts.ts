@@ -1,79 +1,89 @@
 import { EMPTY } from '../../pattern/cells';
 import type { Work } from '../../pattern/work';
-import { squaredDifference } from './metric';
-import { mapPaced, paced } from './pacing';
+import { mapInBatches, runInBatches } from './batches';
+import { createMetricColor, getSquaredDifference } from './metric';
 import type { Ink } from './rules';
-import type { Scene } from './targets';
+import type { MatchContext } from './targets';
 
-/** A difference that the artist drew between one shade and another. */
+/** A visible difference between one target and another, which their inks should preserve. */
 export interface Contrast {
-  /** The other shade's place among the main ones. */
-  other: number;
-  /** How much lighter this shade is. */
-  lighter: number;
-  /** What is lost when the two get one ink. */
-  worth: number;
+  /** The other target's position in `mainIndices`. */
+  otherRank: number;
+  /** This target's lightness minus the other's. */
+  lightnessDifference: number;
+  /** The loss when both targets get the same ink. */
+  mergeLoss: number;
 }
 
-/** Shades closer than this are noise, or as good as one; from twice this, they are fully worth keeping apart. */
-const VISIBLE_DIFFERENCE = 2;
-const VISIBLE_LIGHTNESS = 2;
-/** In colour difference: how far the smaller of two shades may stray to stay apart. */
-const WORTH_SIDE_BY_SIDE = 14;
-const WORTH_APART = 7;
-/** A shadow lighter than what it shades is worse than no shadow. */
-const REVERSAL = 3;
-/** The part of a step in lightness that the inks must keep for it to read as shading. */
-const ENOUGH_OF_STEP = 0.4;
-/** Past this many, shades are steps of a gradient more than the artist's choices, and matter less one by one. */
-const DELIBERATE_SHADES = 20;
+/** A contrast's weight rises from 0 at this colour difference to 1 at twice this. */
+const MIN_VISIBLE_DIFFERENCE = 2;
+const MIN_VISIBLE_LIGHTNESS = 2;
+/** The extra colour difference that the smaller of two targets accepts in order to stay distinct. */
+const ADJACENT_TOLERANCE = 14;
+const NON_ADJACENT_TOLERANCE = 7;
+/** Reversing the lightness order costs this multiple of `mergeLoss`. */
+const REVERSAL_FACTOR = 3;
+/** The fraction of a lightness difference that the inks must preserve to incur no loss. */
+const MIN_PRESERVED_FRACTION = 0.4;
+/** More targets than this indicate gradients, so each contrast is weighted less. */
+const MAX_FULL_WEIGHT_TARGET_COUNT = 20;
 
-/** Large areas count for more, but not so much more that a highlight is lost. */
-export function prominence(cells: number): number {
-  return Math.sqrt(cells);
+/** Sublinear in `cellCount`, so that large areas do not override small highlights. */
+export function getAreaWeight(cellCount: number): number {
+  return Math.sqrt(cellCount);
 }
 
-/** For each of the `main` targets, its contrasts with the others. */
-export function* contrastsAmong(
-  { targets, targetOf }: Scene,
+/** For each target in `mainIndices`, its contrasts with the others. */
+export function* findContrasts(
+  { targets, targetIndices }: MatchContext,
   width: number,
-  main: readonly number[],
+  mainIndices: readonly number[],
 ): Work<Contrast[][]> {
-  const pairOf = (first: number, second: number): number =>
+  const getPairKey = (first: number, second: number): number =>
     first < second ? first * targets.length + second : second * targets.length + first;
-  const touching = new Set<number>();
-  const touch = (own: number, other: number): void => {
-    if (own !== other && own !== EMPTY && other !== EMPTY) touching.add(pairOf(own, other));
+  const adjacentPairs = new Set<number>();
+  const addPair = (first: number, second: number): void => {
+    if (first !== second && first !== EMPTY && second !== EMPTY) adjacentPairs.add(getPairKey(first, second));
   };
-  yield* paced(targetOf.length, 1, (cell) => {
-    if (cell % width > 0) touch(targetOf[cell], targetOf[cell - 1]);
-    if (cell >= width) touch(targetOf[cell], targetOf[cell - width]);
+  yield* runInBatches(targetIndices.length, 1, (cell) => {
+    if (cell % width > 0) addPair(targetIndices[cell], targetIndices[cell - 1]);
+    if (cell >= width) addPair(targetIndices[cell], targetIndices[cell - width]);
   });
 
-  const deliberate = Math.min(1, DELIBERATE_SHADES / targets.length);
-  const contrast = (own: number, other: number): Contrast => {
-    const [first, second] = [targets[own], targets[main[other]]];
-    const visibility = Math.min(
-      1,
-      Math.sqrt(squaredDifference(first.source, second.source)) / VISIBLE_DIFFERENCE - 1,
-    );
-    const worth = touching.has(pairOf(own, main[other])) ? WORTH_SIDE_BY_SIDE : WORTH_APART;
+  const countWeight = Math.min(1, MAX_FULL_WEIGHT_TARGET_COUNT / targets.length);
+  const sources = mainIndices.map((index) => createMetricColor(targets[index].source));
+  const measureContrast = (rank: number, otherRank: number): Contrast => {
+    const index = mainIndices[rank];
+    const otherIndex = mainIndices[otherRank];
+    const difference = Math.sqrt(getSquaredDifference(sources[rank], sources[otherRank]));
+    const visibility = Math.min(1, difference / MIN_VISIBLE_DIFFERENCE - 1);
+    const tolerance = adjacentPairs.has(getPairKey(index, otherIndex))
+      ? ADJACENT_TOLERANCE
+      : NON_ADJACENT_TOLERANCE;
+    const areaWeight = getAreaWeight(Math.min(targets[index].cellCount, targets[otherIndex].cellCount));
     return {
-      other,
-      lighter: first.source.l - second.source.l,
-      worth: deliberate * deliberate * visibility * worth * prominence(Math.min(first.cells, second.cells)),
+      otherRank,
+      lightnessDifference: sources[rank].l - sources[otherRank].l,
+      mergeLoss: countWeight * countWeight * visibility * tolerance * areaWeight,
     };
   };
-  return yield* mapPaced(main, 2 * main.length, (own) =>
-    main.map((_, other) => contrast(own, other)).filter(({ worth }) => worth > 0),
+  const ranks = [...mainIndices.keys()];
+  return yield* mapInBatches(ranks, 2 * ranks.length, (rank) =>
+    ranks.map((otherRank) => measureContrast(rank, otherRank)).filter(({ mergeLoss }) => mergeLoss > 0),
   );
 }
 
-/** What is lost of a contrast when its two shades get these inks. */
-export function contrastLoss({ lighter, worth }: Contrast, own: Ink, other: Ink): number {
-  if (own === other) return worth;
-  if (lighter < VISIBLE_LIGHTNESS && lighter > -VISIBLE_LIGHTNESS) return 0;
-  const kept = (own.l - other.l) / lighter;
-  if (kept >= ENOUGH_OF_STEP) return 0;
-  return worth * (kept < 0 ? REVERSAL : 1 - kept / ENOUGH_OF_STEP);
+/** The loss when a contrast's two targets get `ink` and `otherInk`. */
+export function getContrastLoss(
+  { lightnessDifference, mergeLoss }: Contrast,
+  ink: Ink,
+  otherInk: Ink,
+): number {
+  if (ink === otherInk) return mergeLoss;
+  if (lightnessDifference < MIN_VISIBLE_LIGHTNESS && lightnessDifference > -MIN_VISIBLE_LIGHTNESS) return 0;
+  const preservedFraction = (ink.color.l - otherInk.color.l) / lightnessDifference;
+  if (preservedFraction >= MIN_PRESERVED_FRACTION) return 0;
+  return (
+    mergeLoss * (preservedFraction < 0 ? REVERSAL_FACTOR : 1 - preservedFraction / MIN_PRESERVED_FRACTION)
+  );
 }

@@ -1,128 +1,144 @@
 import { chromaOf } from '../../pattern/lab';
 import type { Work } from '../../pattern/work';
-import { contrastLoss, contrastsAmong, prominence, type Contrast } from './contrasts';
-import { leastBy, shortlist, shortlistEffort, type Match } from './matches';
-import { mapPaced, openEnded } from './pacing';
+import { estimateProgress, mapInBatches } from './batches';
+import { findContrasts, getAreaWeight, getContrastLoss, type Contrast } from './contrasts';
+import { findMinBy } from './find-min';
+import { createInkSearch, estimateSearchMicroseconds, findAllowedInks, type InkSearch } from './matches';
+import { getSquaredDifference, type MetricColor } from './metric';
 import { GREY_CHROMA, TINTED, type Ink } from './rules';
-import { largestTargets, type Scene, type Target } from './targets';
+import { findLargestTargets, type MatchContext, type Target } from './targets';
 
 interface Choice {
   ink: Ink;
   loss: number;
 }
 
-/** The main shades: what each may take, what it holds, and how it stands to the others. */
-interface Casting {
+/** Each array has one entry per main target, in descending order of cell count. */
+interface Assignment {
   choices: Choice[][];
-  held: Choice[];
+  current: Choice[];
   contrasts: Contrast[][];
 }
 
-/** The commonest shades are kept apart. The rest take their best ink. */
-const MAIN_SHADES = 64;
-const CHOICES = 8;
-const MAX_ROUNDS = 4;
-/** In a flat area a wrong hue, or a dull or garish colour, shows more than a wrong tone does. */
-const HUE_EMPHASIS = 1;
-const CHROMA_EMPHASIS = 0.08;
-/** No shade strays further than this from its best ink, and no grey strays into a colour. */
-const MAX_DETOUR = 14;
+/** Contrasts are preserved among this many of the largest targets. The others get their best ink. */
+const MAIN_TARGET_COUNT = 64;
+const CHOICES_PER_TARGET = 8;
+const MAX_ROUND_COUNT = 4;
+/** In a flat area, hue and chroma errors are more visible than lightness errors. */
+const HUE_WEIGHT = 1;
+const CHROMA_WEIGHT = 0.08;
+/** The most by which a choice's colour difference may exceed that of the best choice. */
+const MAX_EXTRA_DIFFERENCE = 14;
 
-function flatDifference(target: Target, { ink, error }: Match): number {
-  const [wanted, given] = [chromaOf(target), chromaOf(ink)];
-  const chromas = wanted * given;
-  const tolerance = 1 + 0.015 * Math.sqrt(chromas);
-  const hueError = (2 * Math.max(0, chromas - target.a * ink.a - target.b * ink.b)) / (tolerance * tolerance);
-  return Math.sqrt(error + HUE_EMPHASIS * hueError + CHROMA_EMPHASIS * (given - wanted) * (given - wanted));
-}
-
-function choicesFor(target: Target, chosen: readonly Ink[], stock: readonly number[] | null): Choice[] {
-  const weight = prominence(target.cells);
-  const all = shortlist(target, chosen, CHOICES).map((match) => ({
-    ink: match.ink,
-    loss: weight * flatDifference(target, match),
-  }));
-  const best = bestOf(all);
-  const unfit = chromaOf(target.source) <= GREY_CHROMA ? TINTED & ~best.ink.traits : 0;
-  const near = all.filter(
-    ({ ink, loss }) => loss <= best.loss + weight * MAX_DETOUR && !(ink.traits & unfit),
+function getFlatAreaDifference(expected: MetricColor, actual: MetricColor): number {
+  const chromaProduct = chromaOf(expected) * chromaOf(actual);
+  const chromaError = chromaOf(actual) - chromaOf(expected);
+  const tolerance = 1 + 0.015 * Math.sqrt(chromaProduct);
+  const squaredHueError =
+    (2 * Math.max(0, chromaProduct - expected.a * actual.a - expected.b * actual.b)) /
+    (tolerance * tolerance);
+  return Math.sqrt(
+    getSquaredDifference(expected, actual) +
+      HUE_WEIGHT * squaredHueError +
+      CHROMA_WEIGHT * chromaError * chromaError,
   );
-  // An area in one near colour looks better than one that runs out halfway.
-  const ample = stock ? near.filter(({ ink }) => stock[ink.index] >= target.cells) : near;
-  return ample.length > 0 ? ample : near;
 }
 
-function bestOf(choices: readonly Choice[]): Choice {
-  return leastBy(choices, ({ loss }) => loss);
+function findBestChoice(choices: readonly Choice[]): Choice {
+  return findMinBy(choices, ({ loss }) => loss);
 }
 
-function lossWith({ held, contrasts }: Casting, shade: number, { ink, loss }: Choice): number {
-  return contrasts[shade].reduce(
-    (sum, contrast) => sum + contrastLoss(contrast, ink, held[contrast.other].ink),
+function listChoices(target: Target, search: InkSearch, stock: readonly number[] | null): Choice[] {
+  const weight = getAreaWeight(target.cellCount);
+  const choices = findAllowedInks(target, search).map((ink) => ({
+    ink,
+    loss: weight * getFlatAreaDifference(target.color, ink.color),
+  }));
+  const best = findBestChoice(choices);
+  // A grey whose best ink is neutral never moves to a tinted one.
+  const excludedTraits = chromaOf(target.source) <= GREY_CHROMA ? TINTED & ~best.ink.traits : 0;
+  const acceptable = choices.filter(
+    ({ ink, loss }) => loss <= best.loss + weight * MAX_EXTRA_DIFFERENCE && !(ink.traits & excludedTraits),
+  );
+  // An ink with stock for the whole target is preferred, so that the area stays one colour.
+  const inStock = stock ? acceptable.filter(({ ink }) => stock[ink.index] >= target.cellCount) : acceptable;
+  return inStock.length > 0 ? inStock : acceptable;
+}
+
+function getChoiceLoss({ current, contrasts }: Assignment, rank: number, { ink, loss }: Choice): number {
+  return contrasts[rank].reduce(
+    (sum, contrast) => sum + getContrastLoss(contrast, ink, current[contrast.otherRank].ink),
     loss,
   );
 }
 
-/** Returns the change in the whole casting's loss. */
-function recast(casting: Casting, shade: number, choice: Choice): number {
-  const change = lossWith(casting, shade, choice) - lossWith(casting, shade, casting.held[shade]);
-  casting.held[shade] = choice;
-  return change;
+/** Returns the change in the assignment's total loss. */
+function applyChoice(assignment: Assignment, rank: number, choice: Choice): number {
+  const lossChange =
+    getChoiceLoss(assignment, rank, choice) - getChoiceLoss(assignment, rank, assignment.current[rank]);
+  assignment.current[rank] = choice;
+  return lossChange;
 }
 
-/** Tries an ink on a shade, letting the shade that has it move on. Keeps the change, and says so, if it helps. */
-function tryChoice(casting: Casting, shade: number, choice: Choice): boolean {
-  const before = casting.held;
-  if (choice === before[shade]) return false;
-  casting.held = before.slice();
-  let change = recast(casting, shade, choice);
-  const ousted = before.findIndex(({ ink }) => ink === choice.ink);
-  if (ousted >= 0) {
-    change += recast(
-      casting,
-      ousted,
-      leastBy(casting.choices[ousted], (next) => lossWith(casting, ousted, next)),
+/** Applies `choice` and reassigns the target that had its ink. Reverts and returns false unless the loss decreases. */
+function tryChoice(assignment: Assignment, rank: number, choice: Choice): boolean {
+  const previous = assignment.current;
+  if (choice === previous[rank]) return false;
+  assignment.current = previous.slice();
+  let lossChange = applyChoice(assignment, rank, choice);
+  const displacedRank = previous.findIndex(({ ink }) => ink === choice.ink);
+  if (displacedRank >= 0) {
+    const replacement = findMinBy(assignment.choices[displacedRank], (next) =>
+      getChoiceLoss(assignment, displacedRank, next),
     );
+    lossChange += applyChoice(assignment, displacedRank, replacement);
   }
-  const helps = change < -1e-6;
-  if (!helps) casting.held = before;
-  return helps;
+  const isImproved = lossChange < -1e-6;
+  if (!isImproved) assignment.current = previous;
+  return isImproved;
 }
 
-function* cast(
-  scene: Scene,
+function* searchAssignments(
+  context: MatchContext,
   width: number,
   chosen: readonly Ink[],
   stock: readonly number[] | null,
 ): Work<number[]> {
-  const { targets } = scene;
-  const choices = yield* mapPaced(targets, shortlistEffort(chosen, 2 * CHOICES), (target) =>
-    choicesFor(target, chosen, stock),
+  const { targets } = context;
+  const search = createInkSearch(chosen, CHOICES_PER_TARGET);
+  const microseconds = estimateSearchMicroseconds(search) + 3 * CHOICES_PER_TARGET;
+  const choices = yield* mapInBatches(targets, microseconds, (target) => listChoices(target, search, stock));
+  const inkIndices = yield* mapInBatches(
+    choices,
+    2,
+    (targetChoices) => findBestChoice(targetChoices).ink.index,
   );
-  const inks = yield* mapPaced(choices, 1, (ofTarget) => bestOf(ofTarget).ink.index);
-  const main = largestTargets(targets, MAIN_SHADES);
-  const casting: Casting = {
-    choices: main.map((target) => choices[target]),
-    held: main.map((target) => bestOf(choices[target])),
-    contrasts: yield* contrastsAmong(scene, width, main),
+  const mainIndices = findLargestTargets(targets, MAIN_TARGET_COUNT);
+  yield 0;
+  const assignment: Assignment = {
+    choices: mainIndices.map((index) => choices[index]),
+    current: mainIndices.map((index) => findBestChoice(choices[index])),
+    contrasts: yield* findContrasts(context, width, mainIndices),
   };
-  const moves = casting.choices.flatMap((ofShade, shade) => ofShade.map((choice) => ({ shade, choice })));
-  for (let round = 0; round < MAX_ROUNDS; round++) {
-    const helped = yield* mapPaced(moves, 3 * main.length, ({ shade, choice }) =>
-      tryChoice(casting, shade, choice),
+  const moves = assignment.choices.flatMap((targetChoices, rank) =>
+    targetChoices.map((choice) => ({ rank, choice })),
+  );
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const improvements = yield* mapInBatches(moves, 2 * mainIndices.length, ({ rank, choice }) =>
+      tryChoice(assignment, rank, choice),
     );
-    if (!helped.includes(true)) break;
+    if (!improvements.includes(true)) break;
   }
-  main.forEach((target, shade) => (inks[target] = casting.held[shade].ink.index));
-  return inks;
+  mainIndices.forEach((index, rank) => (inkIndices[index] = assignment.current[rank].ink.index));
+  return inkIndices;
 }
 
-/** One ink for each target. Shades that differ stay different and in their order, where near inks allow it. */
-export function distinctInks(
-  scene: Scene,
+/** One ink index per target. Distinct targets get distinct inks in the same lightness order, where `chosen` allows. */
+export function assignDistinctInks(
+  context: MatchContext,
   width: number,
   chosen: readonly Ink[],
   stock: readonly number[] | null,
 ): Work<number[]> {
-  return openEnded(cast(scene, width, chosen, stock));
+  return estimateProgress(searchAssignments(context, width, chosen, stock));
 }

@@ -1,55 +1,64 @@
 import { EMPTY } from '../../pattern/cells';
 import type { Pixels } from '../../pattern/geometry';
 import { stage, type Work } from '../../pattern/work';
-import { chooseInks, mostColors } from '../choose/choose-inks';
-import { withoutRareInks } from '../choose/rare-inks';
+import { chooseInks, getMaxColorCount } from '../choose/choose-inks';
+import { filterRareInks } from '../choose/rare-inks';
 import type { Inks } from '../inks';
 import { photo } from '../photo/photo';
-import { missingPieces } from '../stock';
-import { distinctInks } from './distinct-inks';
-import { paced } from './pacing';
-import { ration } from './ration';
+import { countInks, missingPieces } from '../stock';
+import { runInBatches } from './batches';
+import { assignDistinctInks } from './distinct-inks';
+import { enforceStock } from './enforce-stock';
+import { buildHistogram, COARSE_BIN_MASK, EXACT_BIN_MASK, type Histogram } from './histogram';
 import type { Ink } from './rules';
-import { ALIKE, EXACT, groupIntoShades, type Shaded } from './shades';
-import { sceneOf, type Scene } from './targets';
+import { createMatchContext, type MatchContext } from './targets';
 
-/** With more colours than this a picture is no drawing, and colours that are alike are matched together. */
-const MOST_EXACT_COLORS = 1024;
+/** A picture with more distinct colours than this is matched in coarse bins. */
+const MAX_EXACT_COLOR_COUNT = 1024;
 
-function* artistsShades(flat: Pixels): Work<Shaded> {
-  const exact = yield* stage(0, 0.5, groupIntoShades(flat, EXACT));
-  return exact.shades.length <= MOST_EXACT_COLORS
-    ? exact
-    : yield* stage(0.5, 1, groupIntoShades(flat, ALIKE));
+function* buildFlatHistogram(flat: Pixels): Work<Histogram> {
+  const exact = yield* stage(0, 0.5, buildHistogram(flat, EXACT_BIN_MASK));
+  if (exact.bins.length <= MAX_EXACT_COLOR_COUNT) return exact;
+  return yield* stage(0.5, 1, buildHistogram(flat, COARSE_BIN_MASK));
 }
 
-function* paint(scene: Scene, width: number, chosen: readonly Ink[], { stock }: Inks): Work<Int16Array> {
-  const { targetOf } = scene;
-  const inkOf = yield* stage(0, 0.9, distinctInks(scene, width, chosen, stock));
-  const cells = new Int16Array(targetOf.length);
-  const fill = (cell: number): void => {
-    cells[cell] = targetOf[cell] === EMPTY ? EMPTY : inkOf[targetOf[cell]];
+function* fillCells(
+  context: MatchContext,
+  width: number,
+  chosen: readonly Ink[],
+  { stock }: Inks,
+): Work<Int16Array> {
+  const { targetIndices } = context;
+  const inkIndices = yield* stage(0, 0.9, assignDistinctInks(context, width, chosen, stock));
+  const cells = new Int16Array(targetIndices.length);
+  const fillCell = (cell: number): void => {
+    cells[cell] = targetIndices[cell] === EMPTY ? EMPTY : inkIndices[targetIndices[cell]];
   };
-  yield* stage(0.9, 1, paced(cells.length, 0.2, fill));
+  yield* stage(0.9, 1, runInBatches(cells.length, 0.3, fillCell));
   return cells;
 }
 
-/** Gives each of the artist's colours one ink, or mixes inks as Photo does when dithering is on. */
+/** Maps each colour of `flat` to one ink, or delegates to `photo` when dithering is on. */
 export function* matchFlatColors(flat: Pixels, inks: Inks): Work<Int16Array> {
   if (inks.dither > 0) return yield* photo(flat, inks);
-  const shaded = yield* stage(0, 0.15, artistsShades(flat));
-  const scene = yield* stage(0.15, 0.2, sceneOf(shaded, inks));
-  if (scene.targets.length <= mostColors(inks)) {
-    const free = yield* stage(0.2, 0.4, paint(scene, flat.width, scene.palette, inks));
-    if (missingPieces(free, inks) === 0) return free;
+  const histogram = yield* stage(0, 0.15, buildFlatHistogram(flat));
+  const context = yield* stage(0.15, 0.2, createMatchContext(histogram, inks));
+  if (context.targets.length <= getMaxColorCount(inks)) {
+    const unconstrained = yield* stage(0.2, 0.4, fillCells(context, flat.width, context.palette, inks));
+    if (missingPieces(unconstrained, inks) === 0) return unconstrained;
   }
 
-  const chosen = yield* stage(0.4, 0.6, chooseInks(scene, inks));
-  let cells = yield* stage(0.6, 0.75, paint(scene, flat.width, chosen, inks));
+  const chosen = yield* stage(0.4, 0.6, chooseInks(context, inks));
+  let cells = yield* stage(0.6, 0.75, fillCells(context, flat.width, chosen, inks));
   if (inks.limit === 'auto') {
-    const kept = yield* stage(0.75, 0.8, withoutRareInks(cells, scene));
-    if (kept.length < chosen.length) cells = yield* stage(0.8, 0.9, paint(scene, flat.width, kept, inks));
+    const kept = yield* stage(
+      0.75,
+      0.8,
+      filterRareInks(cells, countInks(cells, inks.colors.length), context),
+    );
+    if (kept.length < chosen.length)
+      cells = yield* stage(0.8, 0.9, fillCells(context, flat.width, kept, inks));
   }
-  if (inks.stock) yield* stage(0.9, 1, ration(cells, scene, chosen, inks.stock));
+  if (inks.stock) yield* stage(0.9, 1, enforceStock(cells, context, chosen, inks.stock));
   return cells;
 }

@@ -1,96 +1,108 @@
-import type { Lab } from '../../pattern/lab';
-import { scaledStep, squaredDifference } from './metric';
+import { getSquaredDifference } from './metric';
 import type { Ink } from './rules';
-import { importanceOf, type Target } from './targets';
+import { getMeanSaliency, type Target } from './targets';
 
-/** An ink standing in for a target. `l`, `a` and `b` are its error, scaled so that errors add up as seen. */
-export interface Match extends Lab {
-  ink: Ink;
-  /** The squared colour difference. */
-  error: number;
-  breaksRule: boolean;
+/** The squared error added for an ink that violates a target's constraints: high enough to be a last resort. */
+export const RULE_PENALTY = 40 * 40;
+
+export interface InkSearch {
+  /** Sorted by lightness. */
+  inks: readonly Ink[];
+  maxCount: number;
+  rulePenalty: number;
+  /** Per ink index: a squared error added for scarcity. */
+  stockPenalties: Float64Array | null;
+  /** Scratch buffers for the best costs and their positions in `inks`, reused to avoid allocation. */
+  costs: Float64Array;
+  positions: Int16Array;
 }
 
-/** More than mid grey is from black or white, so a rule gives way only in a palette that cannot keep it. */
-const RULE_PENALTY = 40 * 40;
-
-function breaksRule({ pinned, shuns }: Target, ink: Ink): boolean {
-  return pinned === null ? (ink.traits & shuns) !== 0 : ink !== pinned;
+export function violatesRule({ pinnedInk, excludedTraits }: Target, ink: Ink): boolean {
+  return pinnedInk === null ? (ink.traits & excludedTraits) !== 0 : ink !== pinnedInk;
 }
 
-export function matchOf(target: Target, ink: Ink): Match {
-  const { l, a, b } = scaledStep(target.scale, target, ink);
+export function getPenalizedError(target: Target, ink: Ink, rulePenalty: number): number {
+  return getSquaredDifference(target.color, ink.color) + (violatesRule(target, ink) ? rulePenalty : 0);
+}
+
+export function createInkSearch(inks: readonly Ink[], maxCount: number): InkSearch {
+  const sorted = [...inks].sort(
+    (first, second) => first.color.l - second.color.l || first.index - second.index,
+  );
   return {
-    l,
-    a,
-    b,
-    ink,
-    error: squaredDifference(target, ink),
-    breaksRule: breaksRule(target, ink),
+    inks: sorted,
+    maxCount,
+    rulePenalty: RULE_PENALTY,
+    stockPenalties: null,
+    costs: new Float64Array(maxCount),
+    positions: new Int16Array(maxCount),
   };
 }
 
-/** The `count` inks nearest by the target's own metric, which is quick but rough for distant colours. */
-export function roughlyNearest(
-  target: Target,
-  inks: readonly Ink[],
-  count: number,
-  penalty = RULE_PENALTY,
-  prices: Float64Array | null = null,
-): Ink[] {
-  const { l, a, b } = target;
-  const { ll, aa, ab, bb } = target.scale;
-  const nearest: Ink[] = [];
-  const costs: number[] = [];
-  let worst = Infinity;
-  for (let index = 0; index < inks.length; index++) {
-    const ink = inks[index];
-    const lighter = ll * (ink.l - l);
-    if (lighter * lighter >= worst) continue;
-    const redder = aa * (ink.a - a) + ab * (ink.b - b);
-    const yellower = ab * (ink.a - a) + bb * (ink.b - b);
-    let cost = lighter * lighter + redder * redder + yellower * yellower;
-    if (cost >= worst) continue;
-    if (breaksRule(target, ink)) cost += penalty;
-    if (prices) cost += prices[ink.index] / importanceOf(target);
-    if (cost >= worst) continue;
-    let place = nearest.length < count ? nearest.length : count - 1;
-    for (; place > 0 && costs[place - 1] > cost; place--) {
-      costs[place] = costs[place - 1];
-      nearest[place] = nearest[place - 1];
-    }
-    costs[place] = cost;
-    nearest[place] = ink;
-    if (nearest.length === count) worst = costs[count - 1];
+/** The approximate duration of `findNearestInks` on Hermes. */
+export function estimateSearchMicroseconds({ inks, maxCount }: InkSearch): number {
+  return 0.1 * inks.length + maxCount;
+}
+
+/** The index of the first of the lightness-sorted `inks` that is at least as light as `lightness`. */
+function findLowerBound(inks: readonly Ink[], lightness: number): number {
+  let low = 0;
+  for (let high = inks.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (inks[middle].color.l < lightness) low = middle + 1;
+    else high = middle;
   }
+  return low;
+}
+
+/**
+ * The nearest inks, nearest first, by the target's `scale`, which is fast but inexact for distant colours.
+ * The search moves outwards in lightness and stops once the lightness difference alone is too large.
+ */
+export function findNearestInks(
+  target: Target,
+  { inks, maxCount, rulePenalty, stockPenalties, costs, positions }: InkSearch,
+): Ink[] {
+  const { l, a, b } = target.color;
+  const { ll, aa, ab, bb } = target.scale;
+  const inkCount = inks.length;
+  let foundCount = 0;
+  let maxCost = Infinity;
+  let lighter = findLowerBound(inks, l);
+  let darker = lighter - 1;
+  while (darker >= 0 || lighter < inkCount) {
+    const isDarkerNext =
+      lighter === inkCount || (darker >= 0 && l - inks[darker].color.l < inks[lighter].color.l - l);
+    const position = isDarkerNext ? darker-- : lighter++;
+    const ink = inks[position];
+    const { color } = ink;
+    const errorL = ll * (color.l - l);
+    if (errorL * errorL >= maxCost) break;
+    const errorA = aa * (color.a - a) + ab * (color.b - b);
+    const errorB = ab * (color.a - a) + bb * (color.b - b);
+    let cost = errorL * errorL + errorA * errorA + errorB * errorB;
+    if (cost >= maxCost) continue;
+    if (violatesRule(target, ink)) cost += rulePenalty;
+    if (stockPenalties) cost += stockPenalties[ink.index] / getMeanSaliency(target);
+    if (cost >= maxCost) continue;
+    let rank = foundCount < maxCount ? foundCount++ : maxCount - 1;
+    for (; rank > 0 && costs[rank - 1] > cost; rank--) {
+      costs[rank] = costs[rank - 1];
+      positions[rank] = positions[rank - 1];
+    }
+    costs[rank] = cost;
+    positions[rank] = position;
+    if (foundCount === maxCount) maxCost = costs[maxCount - 1];
+  }
+  const nearest = new Array<Ink>(foundCount);
+  for (let rank = 0; rank < foundCount; rank++) nearest[rank] = inks[positions[rank]];
   return nearest;
 }
 
-export function penalizedError(match: Match, penalty = RULE_PENALTY): number {
-  return match.breaksRule ? match.error + penalty : match.error;
-}
-
-/** Up to `count` matches that keep the rules as far as the inks allow. The first is the best. */
-export function shortlist(target: Target, inks: readonly Ink[], count: number): Match[] {
-  const matches = roughlyNearest(target, inks, count).map((ink) => matchOf(target, ink));
-  const best = leastBy(matches, penalizedError);
-  return [best, ...matches.filter((match) => match !== best && (best.breaksRule || !match.breaksRule))];
-}
-
-/** The effort of one shortlist, for `paced`. */
-export function shortlistEffort(inks: readonly Ink[], count: number): number {
-  return inks.length / 6 + 2 * count;
-}
-
-/** The first of the items with the least cost. */
-export function leastBy<Item>(items: readonly Item[], costOf: (item: Item) => number): Item {
-  let best = items[0];
-  let least = Infinity;
-  for (let index = 0; index < items.length; index++) {
-    const cost = costOf(items[index]);
-    if (cost >= least) continue;
-    best = items[index];
-    least = cost;
-  }
-  return best;
+/** The nearest inks without those that violate a rule, unless a violation is best even with its penalty. */
+export function findAllowedInks(target: Target, search: InkSearch): Ink[] {
+  const nearest = findNearestInks(target, search);
+  const hasRules = target.pinnedInk !== null || target.excludedTraits !== 0;
+  if (!hasRules || violatesRule(target, nearest[0])) return nearest;
+  return nearest.filter((ink) => !violatesRule(target, ink));
 }

@@ -1,68 +1,86 @@
 import type { Rgb } from '../../pattern/color';
 
-/** A colour and its place in the palette. */
-export interface Entry extends Rgb {
+export interface PaletteEntry extends Rgb {
+  /** The index into `Inks.colors`. */
   index: number;
 }
 
-/** Boxes of the RGB cube halve in side from 2⁷ levels down to 2³. */
-const LARGEST_BOX_BITS = 7;
-export const SMALLEST_BOX_BITS = 3;
+/** Returns, in palette order, the entries that can be nearest within the box of side 2^`bits` around a colour. */
+export type CandidateLookup = (r: number, g: number, b: number, bits: number) => readonly PaletteEntry[];
 
-/** The nearest by 2Δr² + 4Δg² + 3Δb². A tie goes to the earlier entry. */
-export function nearestEntry(entries: readonly Entry[], r: number, g: number, b: number): Entry {
+/** The octree's boxes halve in side from 2⁷ sRGB levels down to 2³. */
+const MAX_BOX_BITS = 7;
+export const MIN_BOX_BITS = 3;
+
+/** The nearest entry by 2Δr² + 4Δg² + 3Δb². A tie goes to the earlier entry. */
+export function findNearestEntry(
+  entries: readonly PaletteEntry[],
+  r: number,
+  g: number,
+  b: number,
+): PaletteEntry {
   let nearest = entries[0];
-  let least = 1e9;
-  for (let place = 0, count = entries.length; place < count; place++) {
-    const entry = entries[place];
-    const red = r - entry.r;
-    const green = g - entry.g;
-    const blue = b - entry.b;
-    const distance = 2 * red * red + 4 * green * green + 3 * blue * blue;
-    if (distance < least) {
-      least = distance;
+  let minDistance = 1e9;
+  for (let index = 0, count = entries.length; index < count; index++) {
+    const entry = entries[index];
+    const deltaR = r - entry.r;
+    const deltaG = g - entry.g;
+    const deltaB = b - entry.b;
+    const distance = 2 * deltaR * deltaR + 4 * deltaG * deltaG + 3 * deltaB * deltaB;
+    if (distance < minDistance) {
+      minDistance = distance;
       nearest = entry;
     }
   }
   return nearest;
 }
 
-/** Drops each entry that the one nearest the box's centre beats in all of the box (Kanungo's filter). */
-function contendersIn(entries: readonly Entry[], r: number, g: number, b: number, side: number): Entry[] {
-  const half = side / 2;
-  const { r: bestR, g: bestG, b: bestB } = nearestEntry(entries, r + half, g + half, b + half);
-  const contenders: Entry[] = [];
-  for (let place = 0, kept = 0, count = entries.length; place < count; place++) {
-    const entry = entries[place];
-    const red = entry.r - bestR;
-    const green = entry.g - bestG;
-    const blue = entry.b - bestB;
-    // How much further it is than the best, at the corner that favours it most.
-    const further =
-      2 * red * (red + 2 * (bestR - (red > 0 ? r + side : r))) +
-      4 * green * (green + 2 * (bestG - (green > 0 ? g + side : g))) +
-      3 * blue * (blue + 2 * (bestB - (blue > 0 ? b + side : b)));
-    if (further <= 0) contenders[kept++] = entry;
+/** Kanungo's filter: removes each entry that is farther, throughout the box, than the one nearest its centre. */
+function filterCandidates(
+  entries: readonly PaletteEntry[],
+  r: number,
+  g: number,
+  b: number,
+  side: number,
+): PaletteEntry[] {
+  const halfSide = side / 2;
+  const {
+    r: bestR,
+    g: bestG,
+    b: bestB,
+  } = findNearestEntry(entries, r + halfSide, g + halfSide, b + halfSide);
+  const candidates: PaletteEntry[] = [];
+  for (let index = 0, candidateCount = 0, count = entries.length; index < count; index++) {
+    const entry = entries[index];
+    const deltaR = entry.r - bestR;
+    const deltaG = entry.g - bestG;
+    const deltaB = entry.b - bestB;
+    // The difference in squared distance, at the corner of the box that minimises it.
+    const extraDistance =
+      2 * deltaR * (deltaR + 2 * (bestR - (deltaR > 0 ? r + side : r))) +
+      4 * deltaG * (deltaG + 2 * (bestG - (deltaG > 0 ? g + side : g))) +
+      3 * deltaB * (deltaB + 2 * (bestB - (deltaB > 0 ? b + side : b)));
+    if (extraDistance <= 0) candidates[candidateCount++] = entry;
   }
-  return contenders;
+  return candidates;
 }
 
-/** Gives the few entries, in their order, that can be nearest to a colour with channels from 0 to 255. */
-export type Contenders = (r: number, g: number, b: number, bits: number) => readonly Entry[];
-
-/** Boxes are worked out when first visited, each from the one around it, so set-up costs next to nothing. */
-export function contendersAmong(entries: readonly Entry[]): Contenders {
+/** Each box is filtered from its parent on first use, so there is no set-up cost. */
+export function createCandidateLookup(entries: readonly PaletteEntry[]): CandidateLookup {
   const lists = [entries];
-  const listOfBox = new Uint16Array(2 << (3 * (8 - SMALLEST_BOX_BITS)));
-  return function contenders(r, g, b, bits): readonly Entry[] {
+  const listIndexByBox = new Uint16Array(2 << (3 * (8 - MIN_BOX_BITS)));
+  return function getCandidates(r, g, b, bits): readonly PaletteEntry[] {
     const depth = 8 - bits;
     const box = (((((1 << depth) | (r >> bits)) << depth) | (g >> bits)) << depth) | (b >> bits);
-    const known = listOfBox[box];
-    if (known > 0) return lists[known];
-    const around = bits === LARGEST_BOX_BITS ? entries : contenders(r, g, b, bits + 1);
+    const cachedIndex = listIndexByBox[box];
+    if (cachedIndex > 0) return lists[cachedIndex];
+    const parentList = bits === MAX_BOX_BITS ? entries : getCandidates(r, g, b, bits + 1);
     const side = 1 << bits;
-    const list = around.length > 1 ? contendersIn(around, r & -side, g & -side, b & -side, side) : around;
-    listOfBox[box] = lists.push(list) - 1;
+    const list =
+      parentList.length > 1
+        ? filterCandidates(parentList, r & -side, g & -side, b & -side, side)
+        : parentList;
+    listIndexByBox[box] = lists.push(list) - 1;
     return list;
   };
 }

@@ -1,54 +1,66 @@
 import { chromaOf, toLab, type Lab } from '../../pattern/lab';
 import { MAX_NEUTRAL_CHROMA } from '../../pattern/white-and-black';
 import type { Inks } from '../inks';
+import { createMetricColor, type MetricColor } from './metric';
 
-/** Traits of an ink that some shades shun, as bits. */
+/** Bit flags for the ink traits that a target can exclude. */
 export const GREEN = 1;
 export const TINTED = 2;
 
-export interface Ink extends Lab {
-  /** Its place in `Inks.colors`. */
+export interface Ink {
+  /** The index into `Inks.colors`. */
   index: number;
+  color: MetricColor;
   traits: number;
 }
 
-/** Up to this chroma a colour is plainly grey. */
+/** A colour up to this chroma is always neutral. */
 export const GREY_CHROMA = 4;
-/** A tinted grey gives way to a truer one this close in lightness. */
-const SAME_TONE = 7;
-const TRUER_BY = 3;
+/** A low-chroma ink is `TINTED` when another within this lightness has a chroma lower by the margin. */
+const GREY_LIGHTNESS_WINDOW = 7;
+const GREY_CHROMA_MARGIN = 3;
 
-/** Olive to teal. Dark yellows look olive, so the range starts sooner for them. */
+const SKIN_MIN_LIGHTNESS = 30;
+const SKIN_MAX_CHROMA = 50;
+
+/** Hues from olive to teal. Dark yellows look olive, so their range starts at a lower hue angle. */
 function isGreen(lab: Lab): boolean {
   if (chromaOf(lab) <= GREY_CHROMA) return false;
   if (lab.b < 0) return lab.a < 0.8 * lab.b;
   return lab.a < (lab.l < 75 ? 0.03 : -0.12) * lab.b;
 }
 
-/** Hues from rose (350°) to gold (86°): skin of every tone, and ginger fur. */
+/** Hues from 350° to 86°, which cover skin of every tone and ginger fur. */
 export function isWarm(lab: Lab): boolean {
-  return chromaOf(lab) > GREY_CHROMA && lab.a > 0.07 * lab.b && lab.b > -0.18 * lab.a;
+  return lab.a > 0.07 * lab.b && lab.b > -0.18 * lab.a && chromaOf(lab) > GREY_CHROMA;
 }
 
-/** Measured greys are never quite neutral, so the truest of each tone counts as grey. */
-function greysAmong(labs: readonly Lab[]): Set<Lab> {
-  const muted = labs
+export function isSkinTone(lab: Lab): boolean {
+  return lab.l > SKIN_MIN_LIGHTNESS && isWarm(lab) && chromaOf(lab) < SKIN_MAX_CHROMA;
+}
+
+/** Measured greys are never exactly neutral, so the least chromatic colour at each lightness counts as grey. */
+function findGreys(labs: readonly Lab[]): Set<Lab> {
+  const candidates = labs
     .map((lab) => ({ lab, chroma: chromaOf(lab) }))
     .filter(({ chroma }) => chroma <= MAX_NEUTRAL_CHROMA);
-  const greys = muted.filter(
+  const greys = candidates.filter(
     ({ lab, chroma }) =>
       chroma <= GREY_CHROMA ||
-      !muted.some((other) => other.chroma < chroma - TRUER_BY && Math.abs(other.lab.l - lab.l) < SAME_TONE),
+      !candidates.some(
+        (other) =>
+          other.chroma < chroma - GREY_CHROMA_MARGIN && Math.abs(other.lab.l - lab.l) < GREY_LIGHTNESS_WINDOW,
+      ),
   );
   return new Set(greys.map(({ lab }) => lab));
 }
 
 export function describeInks({ colors, white, black }: Inks): Ink[] {
   const labs = colors.map(toLab);
-  const greys = greysAmong(labs);
+  const greys = findGreys(labs);
   return labs.map((lab, index) => {
     const isGrey = greys.has(lab) || index === white || index === black;
     const traits = (isGreen(lab) ? GREEN : 0) | (isGrey ? 0 : TINTED);
-    return { l: lab.l, a: lab.a, b: lab.b, index, traits };
+    return { index, color: createMetricColor(lab), traits };
   });
 }

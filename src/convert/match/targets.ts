@@ -1,106 +1,109 @@
 import type { Rgb } from '../../pattern/color';
-import { clamp } from '../../pattern/geometry';
 import { chromaOf, toLab, type Lab } from '../../pattern/lab';
 import type { Work } from '../../pattern/work';
 import type { Inks } from '../inks';
-import { metricBetween, rootOf, type Metric } from './metric';
-import { describeInks, GREEN, GREY_CHROMA, isWarm, TINTED, type Ink } from './rules';
-import { meanColor, totalCells, type Shade, type Shaded } from './shades';
-import { mapPaced } from './pacing';
+import { mapInBatches } from './batches';
+import { getMeanColor, sumCellCounts, type ColorBin, type Histogram } from './histogram';
+import {
+  createMetricColor,
+  getErrorScale,
+  interpolateLab,
+  type ErrorScale,
+  type MetricColor,
+} from './metric';
+import { describeInks, GREEN, GREY_CHROMA, isSkinTone, isWarm, TINTED, type Ink } from './rules';
 
-/** The colour that a shade's cells should come to, and the rules for getting there. */
-export interface Target extends Lab {
-  cells: number;
-  attention: number;
-  /** The shade as it is in the picture. */
+/** The colour that the cells of one histogram bin are matched to, and the constraints on their inks. */
+export interface Target {
+  color: MetricColor;
+  scale: ErrorScale;
+  /** The bin's mean colour, before the shift towards the white or black ink. */
   source: Lab;
-  /** The root of the metric at this colour. */
-  scale: Metric;
-  /** The one ink for pure white or pure black. */
-  pinned: Ink | null;
-  /** Ink traits to keep away from. */
-  shuns: number;
+  cellCount: number;
+  saliency: number;
+  isSkin: boolean;
+  /** The only ink allowed for pure white or pure black. */
+  pinnedInk: Ink | null;
+  excludedTraits: number;
 }
 
-/** A picture and a palette, ready to be matched. */
-export interface Scene {
+/** A picture and a palette, prepared for matching. */
+export interface MatchContext {
   targets: Target[];
-  /** Each cell's place in `targets`, or `EMPTY`. */
-  targetOf: Int32Array;
+  /** Per cell: an index into `targets`, or `EMPTY`. */
+  targetIndices: Int32Array;
   palette: Ink[];
 }
 
-/** In sRGB levels: how far from pure a white or black may be, and where the pull of its ink ends. */
-const PURE_WITHIN = 7;
-const PULL_WITHIN = 28;
+/** sRGB distances from pure white or black: a colour is pinned up to the first, and shifted up to the second. */
+const MAX_PINNED_DISTANCE = 7;
+const MAX_SHIFTED_DISTANCE = 28;
 
-/** The share of grey cells that makes a picture black-and-white. */
-const GREYSCALE_SHARE = 0.9;
+/** The fraction of grey cells from which a picture is greyscale. */
+const GREYSCALE_FRACTION = 0.9;
 
-/** The ink for the nearer of pure white and pure black, and how many levels the colour is from pure. */
-function nearerEnd({ r, g, b }: Rgb, inks: Inks): { index: number | null; levels: number } {
+/** The ink index for the nearer of pure white and pure black, and the sRGB Chebyshev distance from that extreme. */
+function findNearestExtreme({ r, g, b }: Rgb, inks: Inks): { inkIndex: number | null; distance: number } {
   return g < 128
-    ? { index: inks.black, levels: Math.max(r, g, b) }
-    : { index: inks.white, levels: 255 - Math.min(r, g, b) };
+    ? { inkIndex: inks.black, distance: Math.max(r, g, b) }
+    : { inkIndex: inks.white, distance: 255 - Math.min(r, g, b) };
 }
 
-function targetFor(shade: Shade, inks: Inks, palette: readonly Ink[]): { target: Target; isGrey: boolean } {
-  const color = meanColor(shade);
-  const lab = toLab(color);
-  const { index, levels } = nearerEnd(color, inks);
-  const end = index === null ? null : palette[index];
-  // Aiming near-whites at the white bead, tint and all, stops them being speckled to cancel that tint.
-  const pull = end ? clamp((PULL_WITHIN - levels) / (PULL_WITHIN - PURE_WITHIN), { min: 0, max: 1 }) : 0;
-  const aim = between(lab, end ?? lab, pull);
-  const target = {
-    l: aim.l,
-    a: aim.a,
-    b: aim.b,
-    cells: shade.cells,
-    attention: shade.attention,
-    source: lab,
-    scale: rootOf(metricBetween(aim, aim)),
-    pinned: levels <= PURE_WITHIN ? end : null,
-    shuns: isWarm(lab) ? GREEN : 0,
-  };
-  return { target, isGrey: chromaOf(lab) <= GREY_CHROMA };
+/** Shifts a near-white or near-black towards `ink`. Otherwise dithering adds specks to cancel the ink's tint. */
+function shiftTowardsInk(source: Lab, ink: Ink | null, distance: number): Lab {
+  if (ink === null || distance >= MAX_SHIFTED_DISTANCE) return source;
+  const fraction = (MAX_SHIFTED_DISTANCE - distance) / (MAX_SHIFTED_DISTANCE - MAX_PINNED_DISTANCE);
+  return interpolateLab(source, ink.color, Math.min(1, fraction));
 }
 
-export function between(from: Lab, to: Lab, share: number): Lab {
+function createTarget(bin: ColorBin, inks: Inks, palette: readonly Ink[]): Target {
+  const rgb = getMeanColor(bin);
+  const source = toLab(rgb);
+  const { inkIndex, distance } = findNearestExtreme(rgb, inks);
+  const extremeInk = inkIndex === null ? null : palette[inkIndex];
+  const color = createMetricColor(shiftTowardsInk(source, extremeInk, distance));
   return {
-    l: from.l + share * (to.l - from.l),
-    a: from.a + share * (to.a - from.a),
-    b: from.b + share * (to.b - from.b),
+    color,
+    scale: getErrorScale(color),
+    source,
+    cellCount: bin.cellCount,
+    saliency: bin.saliency,
+    isSkin: isSkinTone(source),
+    pinnedInk: distance <= MAX_PINNED_DISTANCE ? extremeInk : null,
+    excludedTraits: isWarm(source) ? GREEN : 0,
   };
 }
 
-export function* sceneOf({ shades, shadeOf }: Shaded, inks: Inks): Work<Scene> {
+export function* createMatchContext({ bins, binIndices }: Histogram, inks: Inks): Work<MatchContext> {
   const palette = describeInks(inks);
   yield 0;
-  const greys: Target[] = [];
-  const targets = yield* mapPaced(shades, 4, (shade) => {
-    const { target, isGrey } = targetFor(shade, inks, palette);
-    if (isGrey) greys.push(target);
-    return target;
-  });
-  if (totalCells(greys) >= GREYSCALE_SHARE * totalCells(targets)) {
-    for (const grey of greys) grey.shuns = TINTED;
+  const targets = yield* mapInBatches(bins, 4, (bin) => createTarget(bin, inks, palette));
+  const greys = targets.filter(({ source }) => chromaOf(source) <= GREY_CHROMA);
+  if (sumCellCounts(greys) >= GREYSCALE_FRACTION * sumCellCounts(targets)) {
+    for (const grey of greys) grey.excludedTraits = TINTED;
   }
-  return { targets, targetOf: shadeOf, palette };
+  yield 1;
+  return { targets, targetIndices: binIndices, palette };
 }
 
-/** How much one of its cells matters, around 1. */
-export function importanceOf({ attention, cells }: Target): number {
-  return attention / cells;
+/** The saliency per cell, about 1. */
+export function getMeanSaliency({ saliency, cellCount }: Target): number {
+  return saliency / cellCount;
 }
 
-/** The places of the `count` targets with most cells, largest first. */
-export function largestTargets(targets: readonly Target[], count: number): number[] {
+/** A copy of `target` that is matched to `lab` instead. */
+export function recolorTarget(target: Target, lab: Lab): Target {
+  const color = createMetricColor(lab);
+  return { ...target, color, scale: getErrorScale(color) };
+}
+
+/** The indices of the `count` targets with the most cells, in descending order of cell count. */
+export function findLargestTargets(targets: readonly Target[], count: number): number[] {
   const largest: number[] = [];
-  targets.forEach(({ cells }, index) => {
-    let place = largest.length;
-    while (place > 0 && targets[largest[place - 1]].cells < cells) place--;
-    if (place < count) largest.splice(place, 0, index);
+  targets.forEach(({ cellCount }, index) => {
+    let rank = largest.length;
+    while (rank > 0 && targets[largest[rank - 1]].cellCount < cellCount) rank--;
+    if (rank < count) largest.splice(rank, 0, index);
     if (largest.length > count) largest.pop();
   });
   return largest;

@@ -1,40 +1,59 @@
 /**
- * Seen from afar, two cells' errors add up or cancel as far as their blurs overlap. These are the overlaps of a
- * Gaussian of σ = 1 cell at one, two and three cells apart, beside that of a cell with itself.
+ * The autocorrelation of a Gaussian blur with σ = 1 cell at lags 1 to 3, relative to lag 0.
  *
- * The overlap is separable, so errors are spread along the row when written and gathered down the column when
- * read: 14 steps in place of 49. They are stored as l, a and b for each place.
+ * It is separable, so errors are filtered horizontally when written and vertically when read: 14 taps instead
+ * of 49. An `errors` array interleaves the l, a and b channels per grid index.
  */
-const ONE_APART = 0.777;
-const TWO_APART = 0.36;
-const THREE_APART = 0.093;
+const LAG_1 = 0.777;
+const LAG_2 = 0.36;
+const LAG_3 = 0.093;
 
-export const BLUR_REACH = 3;
-/** The part of a single cell's squared error that is left after blurring. */
-export const SELF_OVERLAP = 0.0826;
+export const FILTER_RADIUS = 3;
+/** The autocorrelation at lag 0: the fraction of one cell's squared error that remains after blurring. */
+export const BLUR_ENERGY = 0.0826;
 
-function spread(errors: Float32Array, at: number, error: number): void {
-  errors[at - 9] += THREE_APART * error;
-  errors[at - 6] += TWO_APART * error;
-  errors[at - 3] += ONE_APART * error;
-  errors[at] += error;
-  errors[at + 3] += ONE_APART * error;
-  errors[at + 6] += TWO_APART * error;
-  errors[at + 9] += THREE_APART * error;
+export function addError(errors: Float32Array, offset: number, error: number): void {
+  const tap1 = LAG_1 * error;
+  const tap2 = LAG_2 * error;
+  const tap3 = LAG_3 * error;
+  errors[offset - 9] += tap3;
+  errors[offset - 6] += tap2;
+  errors[offset - 3] += tap1;
+  errors[offset] += error;
+  errors[offset + 3] += tap1;
+  errors[offset + 6] += tap2;
+  errors[offset + 9] += tap3;
 }
 
-export function addError(errors: Float32Array, place: number, l: number, a: number, b: number): void {
-  spread(errors, place * 3, l);
-  spread(errors, place * 3 + 1, a);
-  spread(errors, place * 3 + 2, b);
+/**
+ * Filters one channel of a row of `width` unfiltered errors in place. It equals `addError` for every cell, but
+ * the sliding window needs 2 array accesses per cell instead of 14.
+ */
+export function filterRow(errors: Float32Array, startOffset: number, width: number): void {
+  let left3 = 0;
+  let left2 = 0;
+  let left1 = 0;
+  let center = errors[startOffset];
+  let right1 = errors[startOffset + 3];
+  let right2 = errors[startOffset + 6];
+  for (let offset = startOffset, end = offset + width * 3; offset < end; offset += 3) {
+    const right3 = errors[offset + 9];
+    errors[offset] = center + LAG_1 * (left1 + right1) + LAG_2 * (left2 + right2) + LAG_3 * (left3 + right3);
+    left3 = left2;
+    left2 = left1;
+    left1 = center;
+    center = right1;
+    right1 = right2;
+    right2 = right3;
+  }
 }
 
-/** The errors around one channel of a place, its own included. `row` is the step to the same one below. */
-export function errorAround(errors: Float32Array, at: number, row: number): number {
+/** The fully filtered error at `offset`. `rowStride` is the offset between vertically adjacent values. */
+export function getFilteredError(errors: Float32Array, offset: number, rowStride: number): number {
   return (
-    errors[at] +
-    ONE_APART * (errors[at - row] + errors[at + row]) +
-    TWO_APART * (errors[at - 2 * row] + errors[at + 2 * row]) +
-    THREE_APART * (errors[at - 3 * row] + errors[at + 3 * row])
+    errors[offset] +
+    LAG_1 * (errors[offset - rowStride] + errors[offset + rowStride]) +
+    LAG_2 * (errors[offset - 2 * rowStride] + errors[offset + 2 * rowStride]) +
+    LAG_3 * (errors[offset - 3 * rowStride] + errors[offset + 3 * rowStride])
   );
 }

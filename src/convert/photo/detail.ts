@@ -2,65 +2,83 @@ import { EMPTY } from '../../pattern/cells';
 import type { Pixels } from '../../pattern/geometry';
 import { toLab } from '../../pattern/lab';
 import { stage, type Work } from '../../pattern/work';
-import { scaledStep } from '../match/metric';
-import { mapPaced, paced } from '../match/pacing';
-import { addError } from './blurred-error';
-import { rowStart, type Board } from './board';
-import { careFor } from './options';
+import { runInBatches } from '../match/batches';
+import { filterRow } from './blurred-error';
+import { getGridIndex, type Grid } from './grid';
+import { getCellWeight } from './options';
 import type { Weights } from './weights';
 
-/** In lightness. Stronger edges need no help. */
-const MAX_RELIEF = 4;
-const NO_CELL = -1;
+/** In lightness units. Stronger edges survive dithering without a bias. */
+const MAX_LOCAL_CONTRAST = 4;
+const NO_LIGHTNESS = -1;
 
-/** Options are measured from a shade's mean, so each cell starts with its own step from that mean. */
-function measureRow(board: Board, { data, width }: Pixels, y: number, lightness: Float32Array): void {
-  const { targets, targetOf } = board.scene;
-  for (let cell = y * width, end = cell + width, place = rowStart(board, y); cell < end; cell++, place++) {
-    const index = targetOf[cell];
-    if (index === EMPTY) continue;
-    const { source, scale, pinned } = targets[index];
+/** Option errors are relative to the bin's mean colour, so each cell starts with its residual from that mean. */
+function writeResidualRow(grid: Grid, { data, width }: Pixels, y: number, lightness: Float32Array): void {
+  const { errors } = grid;
+  const { targets, targetIndices } = grid.context;
+  const startIndex = getGridIndex(grid, 0, y);
+  for (let cell = y * width, end = cell + width, index = startIndex; cell < end; cell++, index++) {
+    const targetIndex = targetIndices[cell];
+    if (targetIndex === EMPTY) continue;
+    const { source, scale, pinnedInk } = targets[targetIndex];
     const lab = toLab({ r: data[cell * 4], g: data[cell * 4 + 1], b: data[cell * 4 + 2] });
-    lightness[place] = lab.l;
-    if (pinned) continue;
-    const { l, a, b } = scaledStep(scale, lab, source);
-    addError(board.errors, place, l, a, b);
+    lightness[index] = lab.l;
+    if (pinnedInk) continue;
+    // `getScaledDifference`, inlined to avoid an allocation per cell.
+    const deltaA = source.a - lab.a;
+    const deltaB = source.b - lab.b;
+    errors[index * 3] = scale.ll * (source.l - lab.l);
+    errors[index * 3 + 1] = scale.aa * deltaA + scale.ab * deltaB;
+    errors[index * 3 + 2] = scale.ab * deltaA + scale.bb * deltaB;
+  }
+  for (let channel = 0; channel < 3; channel++) filterRow(errors, startIndex * 3 + channel, width);
+}
+
+function writeBiasRow(
+  grid: Grid,
+  y: number,
+  lightness: Float32Array,
+  targetWeights: readonly number[],
+): void {
+  const { width, stride, lightnessBias } = grid;
+  const { targetIndices } = grid.context;
+  for (
+    let cell = y * width, end = cell + width, index = getGridIndex(grid, 0, y);
+    cell < end;
+    cell++, index++
+  ) {
+    const center = lightness[index];
+    if (center === NO_LIGHTNESS) continue;
+    const left = lightness[index - 1];
+    const right = lightness[index + 1];
+    const above = lightness[index - stride];
+    const below = lightness[index + stride];
+    const laplacian =
+      (left === NO_LIGHTNESS ? 0 : center - left) +
+      (right === NO_LIGHTNESS ? 0 : center - right) +
+      (above === NO_LIGHTNESS ? 0 : center - above) +
+      (below === NO_LIGHTNESS ? 0 : center - below);
+    let contrast = laplacian / 3;
+    if (contrast > MAX_LOCAL_CONTRAST) contrast = MAX_LOCAL_CONTRAST;
+    else if (contrast < -MAX_LOCAL_CONTRAST) contrast = -MAX_LOCAL_CONTRAST;
+    lightnessBias[index] = targetWeights[targetIndices[cell]] * contrast;
   }
 }
 
-function embossRow(board: Board, y: number, lightness: Float32Array, depths: readonly number[]): void {
-  const { width, around, relief } = board;
-  const { targetOf } = board.scene;
-  for (let cell = y * width, end = cell + width, place = rowStart(board, y); cell < end; cell++, place++) {
-    const own = lightness[place];
-    if (own === NO_CELL) continue;
-    let rise = 0;
-    for (let side = 0; side < 4; side++) {
-      const beside = lightness[place + around[side]];
-      if (beside !== NO_CELL) rise += (own - beside) / 3;
-    }
-    relief[place] =
-      depths[targetOf[cell]] * (rise > MAX_RELIEF ? MAX_RELIEF : rise < -MAX_RELIEF ? -MAX_RELIEF : rise);
-  }
-}
-
-/** Tells the board what grouping into shades left out: each cell's exact colour, and its relief. */
-export function* addDetail(board: Board, pixels: Pixels, weights: Weights): Work<void> {
-  const { width, height, scene } = board;
-  const lightness = new Float32Array(board.relief.length).fill(NO_CELL);
+/** Initialises an unassigned `grid` with what binning discards: each cell's exact colour and its local contrast. */
+export function* initializeDetail(grid: Grid, pixels: Pixels, weights: Weights): Work<void> {
+  const { width, height, context } = grid;
+  const lightness = new Float32Array(grid.lightnessBias.length).fill(NO_LIGHTNESS);
+  const targetWeights = context.targets.map((target) => weights.contrast * getCellWeight(target));
+  yield 0;
   yield* stage(
     0,
     0.7,
-    paced(height, 2 * width, (y) => measureRow(board, pixels, y, lightness)),
-  );
-  const depths = yield* stage(
-    0.7,
-    0.8,
-    mapPaced(scene.targets, 1, (target) => weights.relief * careFor(target)),
+    runInBatches(height, 1.2 * width, (y) => writeResidualRow(grid, pixels, y, lightness)),
   );
   yield* stage(
-    0.8,
+    0.7,
     1,
-    paced(height, width, (y) => embossRow(board, y, lightness, depths)),
+    runInBatches(height, 0.4 * width, (y) => writeBiasRow(grid, y, lightness, targetWeights)),
   );
 }

@@ -1,54 +1,60 @@
 import type { Pixels } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
-import { metricBetween, squaredDifference } from '../match/metric';
-import { paced } from '../match/pacing';
-import { largestTargets, type Scene } from '../match/targets';
-import type { Option } from './options';
+import { runInBatches } from '../match/batches';
+import { findMinBy } from '../match/find-min';
+import { getSquaredDifference } from '../match/metric';
+import { findLargestTargets, type MatchContext } from '../match/targets';
+import type { InkOption } from './options';
 
-/** Neighbours whose channels differ by no more than this in all lie in one flat area. */
-const FLAT_LEVELS = 9;
-const FLAT_NEIGHBORS = 2;
-/** This many of the largest shades take in those that the eye cannot tell from them. */
-const LARGE_SHADES = 16;
-const SAME_TO_THE_EYE = 3 * 3;
+/** Neighbours are similar up to this sum of absolute sRGB channel differences. */
+const MAX_SIMILAR_DISTANCE = 9;
+const MIN_SIMILAR_NEIGHBOR_COUNT = 2;
+/** This many of the largest targets pass their ink to targets within `MAX_MERGE_ERROR`, a squared difference. */
+const DOMINANT_TARGET_COUNT = 16;
+const MAX_MERGE_ERROR = 5;
 
-/** By cell: whether it lies in a flat area, or repeats a neighbour's colour exactly. */
-export function* flatCells({ width, height, data }: Pixels): Work<Uint8Array> {
-  const flatness = new Uint8Array(width * height);
-  const compare = (cell: number, other: number): void => {
-    let levels = 0;
+/** Per cell: 1 if it has enough similar neighbours, or one identical neighbour. */
+export function* findFlatCells({ width, height, data }: Pixels): Work<Uint8Array> {
+  const cellCount = width * height;
+  // An entry counts similar neighbours until its cell is visited, and then holds the flag.
+  const flags = new Uint8Array(cellCount);
+  const compareCells = (cell: number, neighbor: number): void => {
+    let distance = 0;
     for (let channel = 0; channel < 3; channel++) {
-      levels += Math.abs(data[cell * 4 + channel] - data[other * 4 + channel]);
+      distance += Math.abs(data[cell * 4 + channel] - data[neighbor * 4 + channel]);
     }
-    if (levels > FLAT_LEVELS) return;
-    const weight = levels === 0 ? FLAT_NEIGHBORS : 1;
-    flatness[cell] += weight;
-    flatness[other] += weight;
+    if (distance > MAX_SIMILAR_DISTANCE) return;
+    const increment = distance === 0 ? MIN_SIMILAR_NEIGHBOR_COUNT : 1;
+    flags[cell] += increment;
+    flags[neighbor] += increment;
   };
-  yield* paced(flatness.length, 1, (cell) => {
-    if ((cell + 1) % width > 0) compare(cell, cell + 1);
-    if (cell + width < flatness.length) compare(cell, cell + width);
-    flatness[cell] = Number(flatness[cell] >= FLAT_NEIGHBORS);
+  yield* runInBatches(cellCount, 1, (cell) => {
+    if ((cell + 1) % width > 0) compareCells(cell, cell + 1);
+    if (cell + width < cellCount) compareCells(cell, cell + width);
+    flags[cell] = flags[cell] >= MIN_SIMILAR_NEIGHBOR_COUNT ? 1 : 0;
   });
-  return flatness;
+  return flags;
 }
 
 /**
- * One option for each target: its nearest, or that of a larger shade that looks the same, so that noise does not
- * mottle a wall whose colour lies halfway between two inks.
+ * Reduces each target's `options` to one: the ink of a larger, indistinguishable target, or else the best.
+ * This stops noise from mottling an area whose colour lies halfway between two inks.
  */
-export function* plainOptions({ targets }: Scene, options: Option[][]): Work<Option[][]> {
-  const large = largestTargets(targets, LARGE_SHADES);
-  const plain = options.slice();
-  const settle = (index: number): void => {
-    const target = targets[index];
-    const metric = metricBetween(target, target);
-    const leader =
-      large.find((other) => squaredDifference(target, targets[other], metric) <= SAME_TO_THE_EYE) ?? index;
-    plain[index] = [options[index].find(({ ink }) => ink === plain[leader][0].ink) ?? options[index][0]];
+export function* selectFlatOptions({ targets }: MatchContext, options: InkOption[][]): Work<InkOption[][]> {
+  const dominantIndices = findLargestTargets(targets, DOMINANT_TARGET_COUNT);
+  const selected = options.slice();
+  const selectOption = (index: number): void => {
+    const { color } = targets[index];
+    const dominantIndex =
+      dominantIndices.find((other) => getSquaredDifference(color, targets[other].color) <= MAX_MERGE_ERROR) ??
+      index;
+    const inherited =
+      dominantIndex === index
+        ? undefined
+        : options[index].find(({ inkIndex }) => inkIndex === selected[dominantIndex][0].inkIndex);
+    selected[index] = [inherited ?? findMinBy(options[index], ({ cost }) => cost)];
   };
-  yield* paced(large.length + targets.length, 1 + large.length, (step) =>
-    settle(large[step] ?? step - large.length),
-  );
-  return plain;
+  dominantIndices.forEach(selectOption);
+  yield* runInBatches(targets.length, 2 + 0.5 * dominantIndices.length, selectOption);
+  return selected;
 }

@@ -1,54 +1,54 @@
-import { chromaOf, type Lab } from '../../pattern/lab';
-import { shortlist, type Match } from '../match/matches';
-import { isWarm, type Ink } from '../match/rules';
-import { importanceOf, type Target } from '../match/targets';
-import { SCARCE_RULE_PENALTY } from '../stock';
-import { SELF_OVERLAP } from './blurred-error';
+import type { Lab } from '../../pattern/lab';
+import { estimateSearchMicroseconds, findAllowedInks, violatesRule, type InkSearch } from '../match/matches';
+import { getSquaredDifference } from '../match/metric';
+import type { Ink } from '../match/rules';
+import { getMeanSaliency, type Target } from '../match/targets';
+import { LIMITED_STOCK_RULE_PENALTY } from '../stock';
+import { BLUR_ENERGY } from './blurred-error';
 import type { Weights } from './weights';
 
-/** An ink that a target's cells may take, with its error. */
-export interface Option extends Lab {
-  ink: number;
-  /** The part of its cost that does not depend on the cells around. */
+/** An ink that a target's cells may use. `l`, `a` and `b` are its error, multiplied by `Target.scale`. */
+export interface InkOption extends Lab {
+  inkIndex: number;
+  /** The part of the cost that is independent of other cells. */
   cost: number;
 }
 
-/** Squared errors well under this are hardly seen, even close up. */
-const UNSEEN_ERROR = 25;
-/** Light and dark specks show far more than tinted ones. */
-const TINT_IN_SPECKLE = 0.2;
+/** Flattens the near cost for squared errors well below this value, which are barely visible. */
+const NEAR_ERROR_OFFSET = 25;
+/** Chromatic speckle is much less visible than lightness speckle. */
+const CHROMATIC_SPECKLE_WEIGHT = 0.2;
+/** Dithering is more objectionable on faces than elsewhere. */
+const SKIN_NEAR_WEIGHT = 2.5;
 
-const SKIN_MIN_LIGHTNESS = 30;
-const SKIN_MAX_CHROMA = 50;
-/** Dithering that passes for texture elsewhere looks like a rash on a face. */
-const SKIN_CARE = 2.5;
-
-/** How closely a target's cells are looked at, around 1. */
-export function careFor(target: Target): number {
-  const { source } = target;
-  const isSkin = source.l > SKIN_MIN_LIGHTNESS && isWarm(source) && chromaOf(source) < SKIN_MAX_CHROMA;
-  return importanceOf(target) * (isSkin ? SKIN_CARE : 1);
+/** The weight of single-cell error for `target`, about 1. */
+export function getCellWeight(target: Target): number {
+  return getMeanSaliency(target) * (target.isSkin ? SKIN_NEAR_WEIGHT : 1);
 }
 
-export function optionsFrom(matches: readonly Match[], target: Target, weights: Weights): Option[] {
-  const care = careFor(target);
-  return matches.map(({ l, a, b, ink, error, breaksRule }) => {
-    const fromAfar = SELF_OVERLAP * (l * l + a * a + b * b);
-    // In plain CIELAB, since CIEDE2000 forgives a garish cell among muted ones.
-    const tint = (ink.a - target.a) * (ink.a - target.a) + (ink.b - target.b) * (ink.b - target.b);
-    const closeUp =
-      weights.closeUp * Math.sqrt(error + UNSEEN_ERROR) + weights.speckle * (l * l + TINT_IN_SPECKLE * tint);
-    return {
-      l,
-      a,
-      b,
-      ink: ink.index,
-      cost: fromAfar + care * closeUp + (breaksRule ? SCARCE_RULE_PENALTY : 0),
-    };
+export function createOptions(target: Target, inks: readonly Ink[], { near, speckle }: Weights): InkOption[] {
+  const { color, scale } = target;
+  const cellWeight = getCellWeight(target);
+  return inks.map((ink) => {
+    const deltaA = ink.color.a - color.a;
+    const deltaB = ink.color.b - color.b;
+    const l = scale.ll * (ink.color.l - color.l);
+    const a = scale.aa * deltaA + scale.ab * deltaB;
+    const b = scale.ab * deltaA + scale.bb * deltaB;
+    const farCost = BLUR_ENERGY * (l * l + a * a + b * b);
+    const nearCost = near * Math.sqrt(getSquaredDifference(color, ink.color) + NEAR_ERROR_OFFSET);
+    // Unscaled, because CIEDE2000 underrates a saturated cell among muted ones.
+    const speckleCost = speckle * (l * l + CHROMATIC_SPECKLE_WEIGHT * (deltaA * deltaA + deltaB * deltaB));
+    const ruleCost = violatesRule(target, ink) ? LIMITED_STOCK_RULE_PENALTY : 0;
+    return { l, a, b, inkIndex: ink.index, cost: farCost + cellWeight * (nearCost + speckleCost) + ruleCost };
   });
 }
 
-/** A target's best options among the inks. The first is its plain nearest. */
-export function optionsFor(target: Target, inks: readonly Ink[], weights: Weights): Option[] {
-  return optionsFrom(shortlist(target, inks, weights.options), target, weights);
+export function findOptions(target: Target, search: InkSearch, weights: Weights): InkOption[] {
+  return createOptions(target, findAllowedInks(target, search), weights);
+}
+
+/** The approximate duration of `findOptions` on Hermes. */
+export function estimateOptionsMicroseconds(search: InkSearch): number {
+  return estimateSearchMicroseconds(search) + 1.5 * search.maxCount;
 }

@@ -2,35 +2,49 @@ import type { Pixels } from '../../pattern/geometry';
 import { stage, type Work } from '../../pattern/work';
 import { chooseInks } from '../choose/choose-inks';
 import type { Inks } from '../inks';
-import { shortlistEffort } from '../match/matches';
-import { mapPaced } from '../match/pacing';
-import { ALIKE, groupIntoShades } from '../match/shades';
-import { sceneOf, type Target } from '../match/targets';
-import { excessOver } from '../stock';
-import { cellsOf, emptyBoard } from './board';
-import { addDetail } from './detail';
-import { optionsFor, type Option } from './options';
-import { fillDithered, fillUndithered, retireRareInks } from './refine';
-import type { Pass } from './sweep';
-import { weightsFor } from './weights';
-import { withinStock } from './within-stock';
+import { mapInBatches } from '../match/batches';
+import { buildHistogram, COARSE_BIN_MASK } from '../match/histogram';
+import { createInkSearch } from '../match/matches';
+import { createMatchContext } from '../match/targets';
+import { sumExcess } from '../stock';
+import { initializeDetail } from './detail';
+import { createGrid, extractCells } from './grid';
+import { estimateOptionsMicroseconds, findOptions } from './options';
+import { fillDithered, fillUndithered, replaceRareInks } from './refine';
+import type { SweepParameters } from './sweep';
+import { getWeights } from './weights';
+import { refillWithinStock } from './within-stock';
 
-/** Matches colours as the eye does, then refines the cells for likeness from afar and against lone cells. */
+/** Matches colours perceptually, then refines the cells to lower the blurred error and the isolated-cell count. */
 export function* photo(averaged: Pixels, inks: Inks): Work<Int16Array> {
   const { stock, limit, dither } = inks;
-  const weights = weightsFor(dither);
-  const shaded = yield* stage(0, 0.05, groupIntoShades(averaged, ALIKE));
-  const scene = yield* stage(0.05, 0.1, sceneOf(shaded, inks));
-  const chosen = yield* stage(0.1, 0.25, chooseInks(scene, inks));
-  const optionsOf = (target: Target): Option[] => optionsFor(target, chosen, weights);
-  const effort = shortlistEffort(chosen, weights.options);
-  const options = yield* stage(0.25, 0.35, mapPaced(scene.targets, effort, optionsOf));
+  const weights = getWeights(dither);
+  const histogram = yield* stage(0, 0.05, buildHistogram(averaged, COARSE_BIN_MASK));
+  const context = yield* stage(0.05, 0.1, createMatchContext(histogram, inks));
+  const chosen = yield* stage(0.1, 0.25, chooseInks(context, inks));
+  const search = createInkSearch(chosen, weights.optionCount);
+  const options = yield* stage(
+    0.25,
+    0.35,
+    mapInBatches(context.targets, estimateOptionsMicroseconds(search), (target) =>
+      findOptions(target, search, weights),
+    ),
+  );
 
-  const board = emptyBoard(averaged, scene);
-  const pass: Pass = { options, lone: weights.lone, prices: null, settled: null };
-  yield* stage(0.35, 0.45, addDetail(board, averaged, weights));
-  yield* stage(0.45, 0.8, dither > 0 ? fillDithered(board, pass) : fillUndithered(board, pass, averaged));
-  if (limit === 'auto') yield* stage(0.8, 0.82, retireRareInks(board, pass, weights));
-  if (stock === null || excessOver(stock, board.counts) === 0) return cellsOf(board);
-  return yield* stage(0.82, 1, withinStock(board, averaged, chosen, stock, dither));
+  const grid = createGrid(averaged, context);
+  const parameters: SweepParameters = {
+    options,
+    isolationPenalty: weights.isolation,
+    stockPenalties: null,
+    lockedFlags: null,
+  };
+  yield* stage(0.35, 0.45, initializeDetail(grid, averaged, weights));
+  yield* stage(
+    0.45,
+    0.8,
+    dither > 0 ? fillDithered(grid, parameters) : fillUndithered(grid, parameters, averaged),
+  );
+  if (limit === 'auto') yield* stage(0.8, 0.82, replaceRareInks(grid, weights));
+  if (stock === null || sumExcess(stock, grid.counts) === 0) return extractCells(grid);
+  return yield* stage(0.82, 1, refillWithinStock(grid, averaged, chosen, stock, dither));
 }

@@ -1,46 +1,54 @@
 import type { Pixels } from '../../pattern/geometry';
 import { stage, type Work } from '../../pattern/work';
-import { cellsWith, withoutRareInks } from '../choose/rare-inks';
-import { paced } from '../match/pacing';
-import { cellsOf, put, rowStart, type Board } from './board';
-import { flatCells, plainOptions } from './flat-areas';
-import { optionsFor } from './options';
-import { bestOption, sweep, type Pass } from './sweep';
+import { filterRareInks, findCellsWithInk } from '../choose/rare-inks';
+import { runInBatches } from '../match/batches';
+import { findMinBy } from '../match/find-min';
+import { createInkSearch } from '../match/matches';
+import { findFlatCells, selectFlatOptions } from './flat-areas';
+import { assignOption, extractCells, getGridIndex, type Grid } from './grid';
+import { countConnectedCells } from './isolation';
+import { findOptions, type InkOption } from './options';
+import { sweepGrid, type SweepParameters } from './sweep';
 import type { Weights } from './weights';
 
-/** Lone cells cost little at first: a new colour enters an area as one cell, and only then finds company. */
-const LONE_SHARE_BY_SWEEP = [0, 0.5, 1, 1];
+/** The fraction of the isolation penalty per sweep. It starts low because a new ink enters an area as a single cell. */
+const ISOLATION_SCHEDULE = [0, 0.75, 1];
 
-export function* fillDithered(board: Board, pass: Pass): Work<void> {
-  const sweeps = LONE_SHARE_BY_SWEEP.length;
-  for (let done = 0; done < sweeps; done++) {
-    const lone = LONE_SHARE_BY_SWEEP[done] * pass.lone;
-    yield* stage(done / sweeps, (done + 1) / sweeps, sweep(board, { ...pass, lone }));
+export function* fillDithered(grid: Grid, parameters: SweepParameters): Work<void> {
+  const sweepCount = ISOLATION_SCHEDULE.length;
+  for (let sweep = 0; sweep < sweepCount; sweep++) {
+    const isolationPenalty = ISOLATION_SCHEDULE[sweep] * parameters.isolationPenalty;
+    yield* stage(
+      sweep / sweepCount,
+      (sweep + 1) / sweepCount,
+      sweepGrid(grid, { ...parameters, isolationPenalty }),
+    );
   }
 }
 
-/** Flat areas take their nearest ink and keep it. Only detail and lone cells are refined. */
-export function* fillUndithered(board: Board, pass: Pass, pixels: Pixels): Work<void> {
-  const settled = yield* stage(0, 0.1, flatCells(pixels));
-  const options = yield* stage(0.1, 0.2, plainOptions(board.scene, pass.options));
-  yield* stage(0.2, 0.5, sweep(board, { ...pass, options, lone: 0 }));
-  yield* stage(0.5, 0.75, sweep(board, { ...pass, settled }));
-  yield* stage(0.75, 1, sweep(board, { ...pass, settled }));
+/** Assigns flat areas their nearest ink and locks them. Only detail and isolated cells are refined. */
+export function* fillUndithered(grid: Grid, parameters: SweepParameters, pixels: Pixels): Work<void> {
+  const lockedFlags = yield* stage(0, 0.1, findFlatCells(pixels));
+  const options = yield* stage(0.1, 0.2, selectFlatOptions(grid.context, parameters.options));
+  yield* stage(0.2, 0.5, sweepGrid(grid, { ...parameters, options, isolationPenalty: 0 }));
+  yield* stage(0.5, 0.75, sweepGrid(grid, { ...parameters, lockedFlags }));
+  yield* stage(0.75, 1, sweepGrid(grid, { ...parameters, lockedFlags }));
 }
 
-/** Gives the cells of inks that are not worth buying to the others. */
-export function* retireRareInks(board: Board, pass: Pass, weights: Weights): Work<void> {
-  const { scene, width, counts } = board;
-  const cells = cellsOf(board);
-  const kept = yield* stage(0, 0.5, withoutRareInks(cells, scene));
-  const retired = scene.palette.filter((ink) => counts[ink.index] > 0 && !kept.includes(ink));
-  const retire = (index: number): void => {
-    for (const cell of cellsWith(cells, retired[index])) {
-      const target = scene.targetOf[cell];
-      const place = rowStart(board, Math.floor(cell / width)) + (cell % width);
-      pass.options[target] = optionsFor(scene.targets[target], kept, weights);
-      put(board, place, bestOption(board, place, target, pass));
-    }
+/** Reassigns the cells of the inks that `filterRareInks` rejects. */
+export function* replaceRareInks(grid: Grid, weights: Weights): Work<void> {
+  const { context, width, stride, inkIndices, counts } = grid;
+  const cells = extractCells(grid);
+  const kept = yield* stage(0, 0.5, filterRareInks(cells, counts, context));
+  const rejected = context.palette.filter((ink) => counts[ink.index] > 0 && !kept.includes(ink));
+  const search = createInkSearch(kept, weights.optionCount);
+  const reassignCell = (cell: number): void => {
+    const index = getGridIndex(grid, cell % width, Math.floor(cell / width));
+    const options = findOptions(context.targets[context.targetIndices[cell]], search, weights);
+    const getCost = ({ cost, inkIndex }: InkOption): number =>
+      cost - weights.isolation * countConnectedCells(inkIndices, stride, index, inkIndex);
+    assignOption(grid, index, findMinBy(options, getCost));
   };
-  yield* stage(0.5, 1, paced(retired.length, cells.length / 16, retire));
+  const replaceInk = (index: number): void => findCellsWithInk(cells, rejected[index]).forEach(reassignCell);
+  yield* stage(0.5, 1, runInBatches(rejected.length, 100 + 0.02 * cells.length, replaceInk));
 }

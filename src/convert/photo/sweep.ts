@@ -1,85 +1,107 @@
 import { EMPTY } from '../../pattern/cells';
 import type { Work } from '../../pattern/work';
-import { paced } from '../match/pacing';
-import { importanceOf } from '../match/targets';
-import { errorAround, SELF_OVERLAP } from './blurred-error';
-import { put, rowStart, type Board } from './board';
-import type { Option } from './options';
+import { runInBatches } from '../match/batches';
+import { getMeanSaliency } from '../match/targets';
+import { BLUR_ENERGY, getFilteredError } from './blurred-error';
+import { assignOption, getGridIndex, type Grid } from './grid';
+import { countConnectedCells, hasNeighborWithInk } from './isolation';
+import type { InkOption } from './options';
 
-/** The terms on which cells choose in one pass over the board. */
-export interface Pass {
-  /** By target. */
-  options: Option[][];
-  /** The cost of a lone cell. */
-  lone: number;
-  /** By ink: a surcharge on scarce ones. */
-  prices: Float64Array | null;
-  /** By cell: those that keep the ink they have. */
-  settled: Uint8Array | null;
+export interface SweepParameters {
+  /** Per target index. */
+  options: InkOption[][];
+  isolationPenalty: number;
+  /** Per ink index: a cost added for scarcity. */
+  stockPenalties: Float64Array | null;
+  /** Per cell: 1 if it keeps its ink unless it is isolated. */
+  lockedFlags: Uint8Array | null;
 }
 
-/** Counts, for each ink around a place, the lone cells that taking it would spare: this one and its neighbours. */
-function tallyCompany({ inks, friends, around, company }: Board, place: number): void {
-  const own = inks[place];
-  for (let side = 0; side < 8; side++) {
-    const neighbor = place + around[side];
-    const ink = inks[neighbor];
-    if (ink === EMPTY) continue;
-    const needsThisCell = friends[neighbor] === (ink === own ? 1 : 0);
-    company[ink] = (company[ink] || 1) + (needsThisCell ? 1 : 0);
+export const SWEEP_MICROSECONDS_PER_CELL = 2.5;
+/** Prunes options before their neighbours are counted. An ink rarely connects more cells than this. */
+const MAX_CONNECTED_COUNT = 2;
+
+/** The option with the lowest total cost for the cell at grid `index`, given all other cells. */
+function findBestOption(
+  grid: Grid,
+  index: number,
+  targetIndex: number,
+  parameters: SweepParameters,
+): InkOption {
+  const { errors, inkIndices, stride } = grid;
+  const { isolationPenalty, stockPenalties } = parameters;
+  const options = parameters.options[targetIndex];
+  const optionCount = options.length;
+  if (optionCount === 1) return options[0];
+  const current = grid.assigned[index];
+  // The gradient of the blurred squared error with respect to this cell's error.
+  const gradientL =
+    2 * BLUR_ENERGY * (getFilteredError(errors, index * 3, stride * 3) - current.l) -
+    grid.lightnessBias[index];
+  const gradientA = 2 * BLUR_ENERGY * (getFilteredError(errors, index * 3 + 1, stride * 3) - current.a);
+  const gradientB = 2 * BLUR_ENERGY * (getFilteredError(errors, index * 3 + 2, stride * 3) - current.b);
+  const stockWeight = stockPenalties ? 1 / getMeanSaliency(grid.context.targets[targetIndex]) : 0;
+
+  let currentCost = current.cost + gradientL * current.l + gradientA * current.a + gradientB * current.b;
+  if (stockPenalties && current.inkIndex !== EMPTY)
+    currentCost += stockWeight * stockPenalties[current.inkIndex];
+  const isConnected = isolationPenalty > 0 && hasNeighborWithInk(inkIndices, stride, index, current.inkIndex);
+  const maxReduction = MAX_CONNECTED_COUNT * isolationPenalty;
+  let best = current;
+  let minCost = isConnected ? currentCost - isolationPenalty : currentCost;
+  for (let optionIndex = 0; optionIndex < optionCount; optionIndex++) {
+    const option = options[optionIndex];
+    let cost = option.cost + gradientL * option.l + gradientA * option.a + gradientB * option.b;
+    if (stockPenalties) cost += stockWeight * stockPenalties[option.inkIndex];
+    if (cost - maxReduction >= minCost || option === current) continue;
+    if (isolationPenalty > 0)
+      cost -= isolationPenalty * countConnectedCells(inkIndices, stride, index, option.inkIndex);
+    if (cost >= minCost) continue;
+    best = option;
+    minCost = cost;
+  }
+  if (best === current || !isConnected) return best;
+  // Most cells keep their ink, so the neighbours that depend on it are counted only now.
+  currentCost -= isolationPenalty * countConnectedCells(inkIndices, stride, index, current.inkIndex);
+  return minCost < currentCost ? best : current;
+}
+
+function markNeighborhoodDirty({ dirtyFlags, stride }: Grid, index: number): void {
+  for (let rowCenter = index - stride; rowCenter <= index + stride; rowCenter += stride) {
+    dirtyFlags[rowCenter - 1] = 1;
+    dirtyFlags[rowCenter] = 1;
+    dirtyFlags[rowCenter + 1] = 1;
   }
 }
 
-export function bestOption(
-  board: Board,
-  place: number,
-  target: number,
-  { options, lone, prices }: Pass,
-): Option {
-  const { errors, company } = board;
-  const choices = options[target];
-  const count = choices.length;
-  const row = board.stride * 3;
-  const held = board.taken[place];
-  // How the cost from afar changes with this cell's error, given all the others.
-  const slope = 2 * SELF_OVERLAP;
-  const l = slope * (errorAround(errors, place * 3, row) - (held ? held.l : 0)) - board.relief[place];
-  const a = slope * (errorAround(errors, place * 3 + 1, row) - (held ? held.a : 0));
-  const b = slope * (errorAround(errors, place * 3 + 2, row) - (held ? held.b : 0));
-  const thrift = prices ? 1 / importanceOf(board.scene.targets[target]) : 0;
-  if (lone > 0) {
-    for (let index = 0; index < count; index++) company[choices[index].ink] = 0;
-    tallyCompany(board, place);
-  }
-  let best = choices[0];
-  let least = Infinity;
-  for (let index = 0; index < count; index++) {
-    const option = choices[index];
-    let cost = option.cost + l * option.l + a * option.a + b * option.b - lone * company[option.ink];
-    if (prices) cost += thrift * prices[option.ink];
-    if (cost < least) {
-      least = cost;
-      best = option;
-    }
-  }
-  return best;
-}
-
-/** Gives each cell of a row the ink that most lowers the cost of the whole: direct binary search, in colour. */
-export function sweepRow(board: Board, y: number, pass: Pass): void {
-  const { width, taken } = board;
-  const { targetOf } = board.scene;
-  const { settled } = pass;
-  for (let cell = y * width, end = cell + width, place = rowStart(board, y); cell < end; cell++, place++) {
-    const target = targetOf[cell];
-    if (target === EMPTY || (settled && settled[cell] && board.friends[place] > 0)) continue;
-    const best = bestOption(board, place, target, pass);
-    if (best !== taken[place]) put(board, place, best);
+/** Direct binary search, generalised to colour: assigns each dirty cell of row `y` its best option. */
+export function sweepRow(grid: Grid, y: number, parameters: SweepParameters): void {
+  const { width, stride, assigned, inkIndices, dirtyFlags } = grid;
+  const { targetIndices } = grid.context;
+  const { lockedFlags, isolationPenalty } = parameters;
+  for (
+    let cell = y * width, end = cell + width, index = getGridIndex(grid, 0, y);
+    cell < end;
+    cell++, index++
+  ) {
+    if (dirtyFlags[index] === 0) continue;
+    const targetIndex = targetIndices[cell];
+    if (targetIndex === EMPTY) continue;
+    if (lockedFlags && lockedFlags[cell] && hasNeighborWithInk(inkIndices, stride, index, inkIndices[index]))
+      continue;
+    const best = findBestOption(grid, index, targetIndex, parameters);
+    const hasChanged = best !== assigned[index];
+    if (hasChanged) assignOption(grid, index, best);
+    // The initial sweep leaves every cell dirty, because it decides before the later cells are assigned.
+    if (isolationPenalty === 0) continue;
+    const isIsolated = !hasNeighborWithInk(inkIndices, stride, index, best.inkIndex);
+    if (hasChanged || isIsolated) markNeighborhoodDirty(grid, index);
+    dirtyFlags[index] = isIsolated ? 1 : 0;
   }
 }
 
-export const SWEEP_EFFORT_PER_CELL = 3;
-
-export function sweep(board: Board, pass: Pass): Work<void> {
-  return paced(board.height, board.width * SWEEP_EFFORT_PER_CELL, (y) => sweepRow(board, y, pass));
+export function sweepGrid(grid: Grid, parameters: SweepParameters): Work<void> {
+  return runInBatches(grid.height, grid.width * SWEEP_MICROSECONDS_PER_CELL, (y) =>
+    sweepRow(grid, y, parameters),
+  );
 }

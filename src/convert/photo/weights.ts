@@ -1,33 +1,34 @@
-/** What Photo weighs against a cell's squared error as seen from afar. */
+/** The terms of Photo's cost function, relative to the blurred squared error. */
 export interface Weights {
-  /** For each unit of the cell's own colour difference. */
-  closeUp: number;
-  /** For its square, which stops a far-off ink from being dotted about. */
+  /** Per unit of a cell's own colour difference. */
+  near: number;
+  /** Per unit of a cell's squared error, which suppresses sparse dots of a distant ink. */
   speckle: number;
-  /** For following the picture's small rises and dips in lightness. */
-  relief: number;
-  /** For a cell that no neighbour shares a colour with. */
-  lone: number;
-  /** How many of its nearest inks a cell chooses among. */
-  options: number;
+  /** For following the picture's local lightness contrast. */
+  contrast: number;
+  /** Per cell whose ink none of its eight neighbours has. */
+  isolation: number;
+  /** The number of nearest inks that a cell chooses from. */
+  optionCount: number;
 }
 
-const UNDITHERED: Weights = { closeUp: 50, speckle: 0, relief: 0.5, lone: 75, options: 8 };
-const BARELY_DITHERED: Weights = { closeUp: 16, speckle: 0.6, relief: 0.5, lone: 50, options: 8 };
-const HALF_DITHERED: Weights = { closeUp: 2.7, speckle: 0.12, relief: 0.18, lone: 12.5, options: 10 };
-const FULLY_DITHERED: Weights = { closeUp: 0.85, speckle: 0.012, relief: 0.02, lone: 4.9, options: 16 };
+const NO_DITHER: Weights = { near: 50, speckle: 0, contrast: 0.5, isolation: 75, optionCount: 8 };
+const MIN_DITHER: Weights = { near: 16, speckle: 0.6, contrast: 0.5, isolation: 50, optionCount: 8 };
+const HALF_DITHER: Weights = { near: 2.7, speckle: 0.12, contrast: 0.18, isolation: 13, optionCount: 8 };
+const MAX_DITHER: Weights = { near: 0.88, speckle: 0.012, contrast: 0.02, isolation: 5.1, optionCount: 20 };
 
-export function weightsFor(dither: number): Weights {
-  if (dither === 0) return UNDITHERED;
-  const end = dither < 50 ? BARELY_DITHERED : FULLY_DITHERED;
-  const share = Math.abs(dither - 50) / 50;
-  const weight = (name: keyof Weights): number =>
-    HALF_DITHERED[name] + share * (end[name] - HALF_DITHERED[name]);
+/** `dither` is the dithering strength from 0 to 100. */
+export function getWeights(dither: number): Weights {
+  if (dither === 0) return NO_DITHER;
+  const endpoint = dither < 50 ? MIN_DITHER : MAX_DITHER;
+  const fraction = Math.abs(dither - 50) / 50;
+  const interpolateWeight = (key: keyof Weights): number =>
+    HALF_DITHER[key] + fraction * (endpoint[key] - HALF_DITHER[key]);
   return {
-    closeUp: weight('closeUp'),
-    speckle: weight('speckle'),
-    relief: weight('relief'),
-    lone: weight('lone'),
-    options: Math.round(weight('options')),
+    near: interpolateWeight('near'),
+    speckle: interpolateWeight('speckle'),
+    contrast: interpolateWeight('contrast'),
+    isolation: interpolateWeight('isolation'),
+    optionCount: Math.round(interpolateWeight('optionCount')),
   };
 }
