@@ -8,11 +8,11 @@ import { inksFor } from './inks';
 import type { LoadedPicture } from './load-picture';
 import { matchFlatColors } from './match/flat-colors';
 import { photo } from './photo/photo';
-import { adjusted } from './picture/adjust';
+import { applyAdjustments } from './picture/adjust';
 import { toPixels } from './picture/bitmap';
 import { orientBitmap } from './picture/orient';
 import type { Frame } from './picture/view';
-import { sourceCells } from './source-cells';
+import { readSourceCells } from './source-cells';
 import { missingPieces } from './stock';
 
 export interface Conversion {
@@ -25,8 +25,8 @@ export interface Conversion {
 
 const MATCHERS = { classic, photo, artwork: matchFlatColors, 'pixel-art': matchFlatColors };
 
-/** Turning the few finished cells is far cheaper than turning the picture. */
-function unrotatedFrame({ facts }: LoadedPicture, { framing, options }: Recipe): Frame {
+/** Rotating the sampled cells is far cheaper than rotating the picture. */
+function getUnrotatedFrame({ facts }: LoadedPicture, { framing, options }: Recipe): Frame {
   const size = orientSize({ width: options.columns, height: options.rows }, framing.orientation);
   return {
     ...unorientRect(framing.crop, facts, framing.orientation),
@@ -39,9 +39,13 @@ export function* convert(picture: LoadedPicture, recipe: Recipe, palette: Palett
   const { framing, adjustments, options } = recipe;
   const method = chosenMethod(options.method, picture.facts);
   const { colors, inks } = inksFor(palette, options);
-  const frame = unrotatedFrame(picture, recipe);
-  const source = yield* stage(0, 0.38, sourceCells(picture, method, frame, adjustments.background));
-  const prepared = yield* stage(0.38, 0.4, adjusted(orientBitmap(source, framing.orientation), adjustments));
+  const frame = getUnrotatedFrame(picture, recipe);
+  const source = yield* stage(0, 0.38, readSourceCells(picture, method, frame, adjustments.background));
+  const prepared = yield* stage(
+    0.38,
+    0.4,
+    applyAdjustments(orientBitmap(source, framing.orientation), adjustments),
+  );
   const cells = yield* stage(0.4, 1, MATCHERS[method](toPixels(prepared), inks));
   return { cells: cellsFromFlat(cells, options.columns), colors, missingPieces: missingPieces(cells, inks) };
 }

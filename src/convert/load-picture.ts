@@ -2,12 +2,12 @@ import { boundsOf, type Pixels, type Rect } from '../pattern/geometry';
 import type { PictureFacts, SpriteGrid } from '../pattern/picture';
 import { spriteExceedsLimits } from '../pattern/recipe';
 import { stage, type Work } from '../pattern/work';
-import { recognise } from './automatic/recognise';
+import { detectKind } from './automatic/detect-kind';
 import type { Mask } from './background/mask';
 import { toBitmap, type Bitmap } from './picture/bitmap';
 import { creeping } from './picture/in-steps';
-import { shrunkLevels, type Level } from './picture/levels';
-import { insideMargins } from './picture/margins';
+import { buildLevels, type Level } from './picture/levels';
+import { findContentBox } from './picture/margins';
 import { Memo } from './picture/memo';
 import { fromLayer, type Placement } from './picture/rects';
 import type { Sprite } from './pixel-art/find-sprite';
@@ -23,7 +23,7 @@ export interface LoadedPicture {
 
 /** The preview and a thumbnail for each method, twice over. */
 const REMEMBERED_CELLS = 10;
-const TYPICAL_PAUSES = 60;
+const TYPICAL_YIELD_COUNT = 60;
 
 function gridOf(placement: Placement, part: Rect = boundsOf(placement)): SpriteGrid {
   return { ...fromLayer(part, placement), columns: part.width, rows: part.height };
@@ -33,15 +33,15 @@ function gridOf(placement: Placement, part: Rect = boundsOf(placement)): SpriteG
 function* startingGrid(sprite: Sprite): Work<SpriteGrid> {
   const whole = gridOf(sprite);
   if (!spriteExceedsLimits(whole)) return whole;
-  const parts = [(yield* insideMargins(sprite)) ?? sprite.subject, sprite.subject];
+  const parts = [(yield* findContentBox(sprite)) ?? sprite.subject, sprite.subject];
   return parts.map((part) => gridOf(sprite, part)).find((grid) => !spriteExceedsLimits(grid)) ?? whole;
 }
 
 /** Keeps a reference to `pixels`, which must not change afterwards. */
 export function* loadPicture(pixels: Pixels): Work<LoadedPicture> {
   const { width, height } = pixels;
-  const levels = yield* stage(0, 0.7, shrunkLevels(toBitmap(pixels)));
-  const { kind, sprite } = yield* stage(0.7, 0.95, creeping(TYPICAL_PAUSES, recognise(levels)));
+  const levels = yield* stage(0, 0.7, buildLevels(toBitmap(pixels)));
+  const { kind, sprite } = yield* stage(0.7, 0.95, creeping(TYPICAL_YIELD_COUNT, detectKind(levels)));
   const grid = sprite ? yield* stage(0.95, 1, startingGrid(sprite)) : gridOf(levels[0]);
   return {
     facts: { width, height, kind, grid },

@@ -1,56 +1,78 @@
 import type { Work } from '../../pattern/work';
-import { colorGap } from '../picture/color-gap';
+import { getColorDistance } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
 import type { View } from '../picture/view';
-import { CLEAR, type Labeller } from './labeller';
-import { scan, type Run } from './scan';
+import type { CenterLine } from './center-lines';
+import { TRANSPARENT, type Labeller } from './labeller';
+import { scanLine, STEPS_PER_PIXEL, type Run } from './scan';
 
-const LINES_PER_CELL = { few: 3, many: 5 };
-const MAX_ROWS_FOR_MANY = 40;
-const KINDRED_GAP = 60;
+/** Both are odd, so that one of a row's lines is its centre line. */
+const LINES_PER_ROW = { largePattern: 3, smallPattern: 5 };
+const MAX_SMALL_PATTERN_ROWS = 40;
+const MAX_SIMILAR_DISTANCE = 60;
 const HALF_COVERED = 0.5 - 1e-9;
 
-/** For one cell, the labels found in it and how much of it each covers. */
-interface Cover {
+/** For one cell, the labels found in it and the share of it that each covers. */
+interface Coverage {
   labels: number[];
   shares: number[];
+  total: number;
 }
 
-function addRun(covers: Cover[], { label, from, to }: Run, weight: number): void {
-  if (label === CLEAR) return;
-  for (let x = Math.max(0, Math.floor(from)); x < to && x < covers.length; x++) {
-    const { labels, shares } = covers[x];
-    const share = ((to < x + 1 ? to : x + 1) - (from > x ? from : x)) * weight;
+function addRun(row: Coverage[], { label, from, to }: Run, weight: number): void {
+  if (label === TRANSPARENT) return;
+  for (let x = Math.max(0, Math.floor(from)); x < to && x < row.length; x++) {
+    const { labels, shares } = row[x];
+    const share = (Math.min(to, x + 1) - Math.max(from, x)) * weight;
     const index = labels.indexOf(label);
-    if (index < 0) shares[labels.push(label) - 1] = share;
-    else shares[index] += share;
+    row[x].total += share;
+    if (index >= 0) {
+      shares[index] += share;
+    } else {
+      labels.push(label);
+      shares.push(share);
+    }
   }
 }
 
-/** Kindred colours support each other, so that two bands of a gradient outvote a third colour together. */
-function winner({ labels, shares }: Cover, colors: number[]): number {
-  if (shares.reduce((sum, share) => sum + share, 0) < HALF_COVERED) return CLEAR;
+/** Similar colours add to each other's score, so that two bands of a gradient together beat a third colour. */
+function findDominantLabel({ labels, shares, total }: Coverage, colors: number[]): number {
+  if (total < HALF_COVERED) return TRANSPARENT;
   if (labels.length === 1) return labels[0];
-  const kinship = (a: number, b: number): number =>
-    Math.max(0, 1 - colorGap(colors[a], colors[b]) / KINDRED_GAP);
-  const support = labels.map((label) =>
-    labels.reduce((sum, other, i) => sum + shares[i] * kinship(label, other), 0),
-  );
-  return labels[support.indexOf(Math.max(...support))];
+  let best = { label: TRANSPARENT, score: 0 };
+  for (const label of labels) {
+    let score = 0;
+    for (let other = 0; other < labels.length; other++) {
+      const distance = getColorDistance(colors[label], colors[labels[other]]);
+      score += shares[other] * Math.max(0, 1 - distance / MAX_SIMILAR_DISTANCE);
+    }
+    if (score > best.score) best = { label, score };
+  }
+  return best.label;
 }
 
 /** Gives each cell the label that covers most of it. */
-export function* fillAreas(view: View, labelAt: Labeller, colors: number[]): Work<Uint8Array> {
+export function* fillAreas(
+  view: View,
+  getLabel: Labeller,
+  centerLines: CenterLine[],
+  colors: number[],
+): Work<Uint8Array> {
   const { columns, rows, width } = view.frame;
-  const lines = rows <= MAX_ROWS_FOR_MANY ? LINES_PER_CELL.many : LINES_PER_CELL.few;
+  const lineCount = rows <= MAX_SMALL_PATTERN_ROWS ? LINES_PER_ROW.smallPattern : LINES_PER_ROW.largePattern;
   const cells = new Uint8Array(columns * rows);
-  let covers: Cover[] = [];
-  yield* inSteps(rows * lines, 16 * (Math.min(width, view.bitmap.width) + columns), (line) => {
-    if (line % lines === 0) covers = Array.from({ length: columns }, () => ({ labels: [], shares: [] }));
-    for (const run of scan(view, labelAt, 'x', (line + 0.5) / lines)) addRun(covers, run, 1 / lines);
-    if (line % lines < lines - 1) return;
-    const winners = covers.map((cover) => winner(cover, colors));
-    cells.set(winners, Math.floor(line / lines) * columns);
-  });
+  const lineCost = STEPS_PER_PIXEL * (Math.min(width, view.bitmap.width) + columns);
+  for (let y = 0; y < rows; y++) {
+    const row = Array.from({ length: columns }, (): Coverage => ({ labels: [], shares: [], total: 0 }));
+    yield* inSteps(lineCount, lineCost, (line) => {
+      const offset = (line + 0.5) / lineCount;
+      const runs = offset === 0.5 ? centerLines[y].runs : scanLine(view, getLabel, 'x', y + offset);
+      for (const run of runs) addRun(row, run, 1 / lineCount);
+    });
+    cells.set(
+      row.map((coverage) => findDominantLabel(coverage, colors)),
+      y * columns,
+    );
+  }
   return cells;
 }

@@ -1,80 +1,104 @@
 import type { Work } from '../../pattern/work';
-import type { Bitmap, Edges } from '../picture/bitmap';
-import { ColorCensus, type Shade } from '../picture/color-census';
-import { colorGap, isOpaque, lumaOf } from '../picture/color-gap';
+import type { Bitmap, EdgeMode } from '../picture/bitmap';
+import { ColorHistogram, type Shade } from '../picture/color-histogram';
+import { getColorDistance, isOpaque, getLuma } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
-import { scattered } from '../picture/scattered';
-import { blendOf } from './blend';
+import { getSamplePosition } from '../picture/sample-position';
+import { findNearestBlend } from './blend';
 
 const MAX_SAMPLES = 40_000;
 const MAX_COLORS = 40;
-const FLAT_GAP = 9;
+const MAX_FLAT_DISTANCE = 9;
 /** How much darker or lighter than both sides the middle of a thin line is. */
 const RIDGE_HEIGHT = 36;
-const REACH = 2;
-/** Colours closer than this are one, and a gradient becomes bands this far apart. */
+const NEIGHBOR_OFFSET = 2;
+/** Colours closer than this are merged. */
 const FILL_SPACING = { soft: 17, hard: 8 };
-const WIDER_SPACING = 1.3;
-/** Thin lines never reach their full colour, and JPEG tints them, so only a plainly new colour counts. */
+const GRADIENT_SPACING_FACTOR = 1.8;
+const MIN_PEAK_SHARE = 0.65;
+const MAX_COMPARED_SHADES = 128;
+const SPACING_GROWTH = 1.3;
+/** Thin lines never reach their full colour, and JPEG tints them, so a line colour needs a larger distance. */
 const LINE_SPACING = 44;
 const MIN_SAMPLES = { soft: 4, hard: 1 };
 
 function isRidge(word: number, before: number, after: number): boolean {
   if (!isOpaque(before & after))
-    return Math.min(colorGap(word, before), colorGap(word, after)) > RIDGE_HEIGHT;
-  const rise = lumaOf(word) - lumaOf(before);
-  const fall = lumaOf(word) - lumaOf(after);
+    return Math.min(getColorDistance(word, before), getColorDistance(word, after)) > RIDGE_HEIGHT;
+  const rise = getLuma(word) - getLuma(before);
+  const fall = getLuma(word) - getLuma(after);
   return Math.min(rise, fall) > RIDGE_HEIGHT || Math.max(rise, fall) < -RIDGE_HEIGHT;
 }
 
 function isFlat(word: number, before: number, after: number): boolean {
   return (
     (word === before && word === after) ||
-    (colorGap(word, before) <= FLAT_GAP && colorGap(word, after) <= FLAT_GAP)
+    (getColorDistance(word, before) <= MAX_FLAT_DISTANCE &&
+      getColorDistance(word, after) <= MAX_FLAT_DISTANCE)
   );
 }
 
 /** Counts the colours inside flat areas and along the middle of thin lines. Edges between areas are left out. */
-function* survey({ width, words }: Bitmap, edges: Edges): Work<{ fills: Shade[]; lines: Shade[] }> {
-  const fills = new ColorCensus();
-  const lines = new ColorCensus();
-  const samples = Math.min(words.length, MAX_SAMPLES);
-  yield* inSteps(samples, 24, (index) => {
-    const at = scattered(index, samples, words.length);
-    const word = words[at];
+function* sampleShades({ width, words }: Bitmap, edges: EdgeMode): Work<{ fills: Shade[]; lines: Shade[] }> {
+  const fills = new ColorHistogram();
+  const lines = new ColorHistogram();
+  const sampleCount = Math.min(words.length, MAX_SAMPLES);
+  yield* inSteps(sampleCount, 40, (sample) => {
+    const index = getSamplePosition(sample, sampleCount, words.length);
+    const word = words[index];
     if (!isOpaque(word)) return;
-    const left = words[at - REACH] ?? word;
-    const right = words[at + REACH] ?? word;
-    const above = words[at - REACH * width] ?? word;
-    const below = words[at + REACH * width] ?? word;
+    const left = words[index - NEIGHBOR_OFFSET] ?? word;
+    const right = words[index + NEIGHBOR_OFFSET] ?? word;
+    const above = words[index - NEIGHBOR_OFFSET * width] ?? word;
+    const below = words[index + NEIGHBOR_OFFSET * width] ?? word;
     if (edges === 'hard' || (isFlat(word, left, right) && isFlat(word, above, below))) fills.add(word);
     else if (isRidge(word, left, right) || isRidge(word, above, below)) lines.add(word);
   });
   const isCommon = ({ count }: Shade): boolean => count >= MIN_SAMPLES[edges];
-  return { fills: fills.shades().filter(isCommon), lines: lines.shades().filter(isCommon) };
+  return { fills: fills.getShades().filter(isCommon), lines: lines.getShades().filter(isCommon) };
 }
 
-function* spacedOut(shades: Shade[], spacing: number): Work<number[]> {
+/** A flat colour is a peak of the histogram, whereas the shades of a gradient are spread evenly. */
+function isHistogramPeak(word: number, shades: Shade[], spacing: number): boolean {
+  let peakCount = 0;
+  let totalCount = 0;
+  for (let index = 0; index < shades.length && index < MAX_COMPARED_SHADES; index++) {
+    const distance = getColorDistance(word, shades[index].word);
+    if (distance <= spacing) totalCount += shades[index].count;
+    if (distance <= spacing / 3) peakCount += shades[index].count;
+  }
+  return peakCount >= MIN_PEAK_SHARE * totalCount;
+}
+
+/** The most frequent shades that are more than `spacing` apart, or further apart within a gradient. */
+function* selectFillColors(shades: Shade[], spacing: number): Work<number[]> {
   const colors: number[] = [];
-  yield* inSteps(shades.length, 2 * MAX_COLORS, (index) => {
+  yield* inSteps(shades.length, 4 * MAX_COLORS + MAX_COMPARED_SHADES, (index) => {
+    if (colors.length > MAX_COLORS) return;
     const { word } = shades[index];
-    if (colors.length <= MAX_COLORS && colors.every((color) => colorGap(color, word) > spacing))
+    const isNear = (radius: number): boolean =>
+      colors.some((color) => getColorDistance(color, word) <= radius);
+    if (isNear(spacing)) return;
+    if (!isNear(GRADIENT_SPACING_FACTOR * spacing) || isHistogramPeak(word, shades, spacing))
       colors.push(word);
   });
-  return colors.length <= MAX_COLORS ? colors : yield* spacedOut(shades, spacing * WIDER_SPACING);
+  return colors.length <= MAX_COLORS ? colors : yield* selectFillColors(shades, spacing * SPACING_GROWTH);
 }
 
-/** Adds, boldest first, the colours of lines that no mixture of the colours so far explains. */
-function* withLineColors(fills: number[], lines: Shade[]): Work<number[]> {
+/** Adds, highest contrast first, the colours of lines that no mixture of the colours so far explains. */
+function* addLineColors(fills: number[], lines: Shade[]): Work<number[]> {
   const colors = [...fills];
   const ranked = lines
     .slice(0, MAX_COLORS)
-    .map(({ word }) => ({ word, boldness: Math.min(255, ...fills.map((fill) => colorGap(fill, word))) }))
-    .sort((a, b) => b.boldness - a.boldness || a.word - b.word);
+    .map(({ word }) => ({
+      word,
+      contrast: Math.min(255, ...fills.map((fill) => getColorDistance(fill, word))),
+    }))
+    .sort((a, b) => b.contrast - a.contrast || a.word - b.word);
   yield* inSteps(ranked.length, 4 * fills.length * fills.length + 1, (index) => {
     const { word } = ranked[index];
     const isMixture = colors.some((from, i) =>
-      colors.some((to, j) => j >= i && blendOf(word, from, to).gap <= LINE_SPACING),
+      colors.some((to, j) => j >= i && findNearestBlend(word, from, to).distance <= LINE_SPACING),
     );
     if (!isMixture) colors.push(word);
   });
@@ -82,9 +106,9 @@ function* withLineColors(fills: number[], lines: Shade[]): Work<number[]> {
 }
 
 /** The few opaque colours that the picture was drawn with. There is always at least one. */
-export function* artistColors(bitmap: Bitmap, edges: Edges): Work<number[]> {
-  const { fills, lines } = yield* survey(bitmap, edges);
-  const colors = yield* withLineColors(yield* spacedOut(fills, FILL_SPACING[edges]), lines);
+export function* findArtistColors(bitmap: Bitmap, edges: EdgeMode): Work<number[]> {
+  const { fills, lines } = yield* sampleShades(bitmap, edges);
+  const colors = yield* addLineColors(yield* selectFillColors(fills, FILL_SPACING[edges]), lines);
   if (colors.length > 0) return colors;
-  return edges === 'soft' ? yield* artistColors(bitmap, 'hard') : [255 << 24];
+  return edges === 'soft' ? yield* findArtistColors(bitmap, 'hard') : [255 << 24];
 }

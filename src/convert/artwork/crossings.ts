@@ -1,82 +1,110 @@
 import type { Work } from '../../pattern/work';
-import { colorGap, lumaOf } from '../picture/color-gap';
+import { getColorDistance, getLuma } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
-import type { View } from '../picture/view';
-import { CLEAR, type Labeller } from './labeller';
-import { scan, type Run } from './scan';
+import type { CenterLine } from './center-lines';
+import { TRANSPARENT } from './labeller';
+import { measureRunWidths, type RunWidths } from './run-widths';
+import type { Run } from './scan';
 
-/** A row or a column of cells: `length` of them, from index `origin`, `step` apart. */
-interface Line {
-  origin: number;
-  step: number;
-  length: number;
-}
-
-/** Where a stroke crosses the line through a row's or a column's centres. */
+/** Where a thin stroke crosses the line through a row's or a column's centres. */
 export interface Crossing {
   label: number;
-  line: Line;
+  line: CenterLine;
   /** Which of the line's cells holds the middle of the stroke. */
   index: number;
   /** In cells, along the line. */
   width: number;
+  /** The typical width of this label's strokes, in cells. */
+  strokeWidth: number;
   before: Run;
   after: Run;
-  /** Outlines are darker than what they divide, and win over highlights and gaps. */
+  /** A drawn line, which has priority over highlights and over the gaps between lines. */
   isOutline: boolean;
 }
 
-/** Anything wider is an area. */
-const MAX_WIDTH = 3.75;
+/** A crossing narrower than this, in cells, may be only noise or the tip of a wedge. */
+export const MIN_RELIABLE_WIDTH = 0.35;
+/** Strokes narrower than this are drawn one cell wide, even where they are crossed at a slant. */
+const MAX_THIN_STROKE_WIDTH = 1.3;
+const MAX_SLANT_FACTOR = 1.5;
 const MIN_CONTRAST = 36;
+/** Low enough for black beside pure blue. */
+const MIN_LUMA_DIFFERENCE = 20;
+/** A label is drawn on top of one whose median run is this many times as wide. */
+const BACKGROUND_WIDTH_RATIO = 1.5;
 
-function isDarker(label: number, side: Run, colors: number[]): boolean {
-  return side.label === CLEAR || lumaOf(colors[label]) <= lumaOf(colors[side.label]) - MIN_CONTRAST;
+interface Labels {
+  colors: number[];
+  widths: RunWidths[];
 }
 
-function standsOut(label: number, side: Run, colors: number[]): boolean {
+function hasContrast(label: number, side: number, colors: number[]): boolean {
   return (
-    label === CLEAR || side.label === CLEAR || colorGap(colors[label], colors[side.label]) >= MIN_CONTRAST
+    label === TRANSPARENT ||
+    side === TRANSPARENT ||
+    getColorDistance(colors[label], colors[side]) >= MIN_CONTRAST
   );
 }
 
-function crossingsAlong(line: Line, runs: Run[], colors: number[]): Crossing[] {
-  const crossings: Crossing[] = [];
+function isDrawnOn(label: number, background: number, widths: RunWidths[]): boolean {
+  return BACKGROUND_WIDTH_RATIO * widths[label].median < widths[background].median;
+}
+
+function isDarkLineBeside(label: number, side: number, { colors, widths }: Labels): boolean {
+  if (side === TRANSPARENT) return true;
+  const isDarker = getLuma(colors[label]) <= getLuma(colors[side]) - MIN_LUMA_DIFFERENCE;
+  const isBackground = widths[label].median > MAX_THIN_STROKE_WIDTH && isDrawnOn(side, label, widths);
+  return isDarker && !isBackground;
+}
+
+function isOutlineRun(before: Run, { label, from, to }: Run, after: Run, labels: Labels): boolean {
+  if (label === TRANSPARENT) return false;
+  if (isDarkLineBeside(label, before.label, labels) && isDarkLineBeside(label, after.label, labels))
+    return true;
+  const sideWidth = Math.min(before.to - before.from, after.to - after.from);
+  return (
+    before.label === after.label && to - from < sideWidth && isDrawnOn(label, before.label, labels.widths)
+  );
+}
+
+/** The label's stroke width decides, not the run's own, so that a line keeps one weight along its length. */
+function getMaxCrossingWidth(strokeWidth: number): number {
+  return strokeWidth < MAX_THIN_STROKE_WIDTH ? MAX_SLANT_FACTOR * Math.max(1, strokeWidth) : 1;
+}
+
+function addCrossings(crossings: Crossing[], line: CenterLine, labels: Labels): void {
+  const { runs } = line;
   for (let i = 1; i < runs.length - 1; i++) {
     const { label, from, to } = runs[i];
-    if (to - from >= MAX_WIDTH || from < 0 || to > line.length) continue;
+    const width = to - from;
+    const strokeWidth = labels.widths[label].stroke;
+    if (width >= getMaxCrossingWidth(strokeWidth) || from < 0 || to > line.length) continue;
     const before = runs[i - 1];
     const after = runs[i + 1];
-    const isOutline = label !== CLEAR && isDarker(label, before, colors) && isDarker(label, after, colors);
-    if (isOutline || (standsOut(label, before, colors) && standsOut(label, after, colors))) {
-      crossings.push({
-        label,
-        line,
-        index: Math.floor((from + to) / 2),
-        width: to - from,
-        before,
-        after,
-        isOutline,
-      });
-    }
+    if (!hasContrast(label, before.label, labels.colors) || !hasContrast(label, after.label, labels.colors))
+      continue;
+    const isOutline = isOutlineRun(before, runs[i], after, labels);
+    if (!isOutline && width < MIN_RELIABLE_WIDTH) continue;
+    crossings.push({
+      label,
+      line,
+      index: Math.floor((from + to) / 2),
+      width,
+      strokeWidth,
+      before,
+      after,
+      isOutline,
+    });
   }
-  return crossings;
 }
 
 /**
- * The cells nearest to where a curve crosses the lines through the cells' centres always join up, side to side
- * or corner to corner (grid-intersect quantisation, which font renderers call dropout control).
+ * The cells nearest to where a curve crosses the lines through the cells' centres are always 8-connected
+ * (grid-intersect quantisation, which font renderers call dropout control).
  */
-export function* findCrossings(view: View, labelAt: Labeller, colors: number[]): Work<Crossing[]> {
-  const { columns, rows } = view.frame;
+export function* findCrossings(lines: CenterLine[], colors: number[]): Work<Crossing[]> {
+  const labels = { colors, widths: yield* measureRunWidths(lines) };
   const crossings: Crossing[] = [];
-  yield* inSteps(rows, 16 * view.bitmap.width, (y) => {
-    const row = { origin: y * columns, step: 1, length: columns };
-    crossings.push(...crossingsAlong(row, scan(view, labelAt, 'x', y + 0.5), colors));
-  });
-  yield* inSteps(columns, 16 * view.bitmap.height, (x) => {
-    const column = { origin: x, step: columns, length: rows };
-    crossings.push(...crossingsAlong(column, scan(view, labelAt, 'y', x + 0.5), colors));
-  });
+  yield* inSteps(lines.length, 24 * lines.length, (index) => addCrossings(crossings, lines[index], labels));
   return crossings;
 }

@@ -1,7 +1,7 @@
 import type { View } from '../picture/view';
-import { CLEAR, type Labeller } from './labeller';
+import { TRANSPARENT, type Labeller } from './labeller';
 
-/** A stretch of one colour along a line across the frame, measured in cells. */
+/** A run of one label along a scan line, measured in cells. */
 export interface Run {
   label: number;
   from: number;
@@ -10,40 +10,56 @@ export interface Run {
 
 export type Axis = 'x' | 'y';
 
-/** After this many identical pixels in a row, the label cannot change until the colour does. */
-const SETTLED = 3;
+/** The cost of labelling one pixel of a textured picture, for `inSteps`. */
+export const STEPS_PER_PIXEL = 24;
+/** After this many identical pixels, the label cannot change until the colour does. */
+const STABLE_REPEAT_COUNT = 3;
 
-/** The runs met by travelling along `axis`, `place` cells from the frame's top or left side. */
-export function scan({ bitmap, frame }: View, labelAt: Labeller, axis: Axis, place: number): Run[] {
-  const { width, height, words } = bitmap;
-  const x = { start: frame.x, cell: frame.width / frame.columns, length: frame.width, size: width, step: 1 };
-  const y = {
-    start: frame.y,
-    cell: frame.height / frame.rows,
-    length: frame.height,
-    size: height,
-    step: width,
-  };
-  const [{ start, cell, length, size, step }, across] = axis === 'x' ? [x, y] : [y, x];
-  const line = Math.floor(across.start + place * across.cell);
+function getAxisGeometry(
+  { bitmap, frame }: View,
+  axis: Axis,
+): Record<'start' | 'length' | 'cellSize' | 'size' | 'stride', number> {
+  return axis === 'x'
+    ? {
+        start: frame.x,
+        length: frame.width,
+        cellSize: frame.width / frame.columns,
+        size: bitmap.width,
+        stride: 1,
+      }
+    : {
+        start: frame.y,
+        length: frame.height,
+        cellSize: frame.height / frame.rows,
+        size: bitmap.height,
+        stride: bitmap.width,
+      };
+}
+
+/** The runs along `axis`, `offset` cells from the frame's top or left side. The first and last are unbounded. */
+export function scanLine(view: View, getLabel: Labeller, axis: Axis, offset: number): Run[] {
+  const { words } = view.bitmap;
+  const { start, length, cellSize, size, stride } = getAxisGeometry(view, axis);
+  const crossAxis = getAxisGeometry(view, axis === 'x' ? 'y' : 'x');
+  const line = Math.floor(crossAxis.start + offset * crossAxis.cellSize);
   const first = Math.max(0, Math.floor(start));
   const end = Math.min(size, Math.ceil(start + length));
-  let run: Run = { label: CLEAR, from: -Infinity, to: Infinity };
+  let run: Run = { label: TRANSPARENT, from: -Infinity, to: Infinity };
   const runs = [run];
-  if (line < 0 || line >= across.size) return runs;
-  const turnTo = (label: number, pixel: number): void => {
+  if (line < 0 || line >= crossAxis.size) return runs;
+  const startRun = (label: number, pixel: number): void => {
     if (label === run.label) return;
-    run.to = (pixel - start) / cell;
+    run.to = (pixel - start) / cellSize;
     run = { label, from: run.to, to: Infinity };
     runs.push(run);
   };
-  let at = line * across.step + first * step;
-  for (let pixel = first, repeats = 0, last = 0; pixel < end; pixel++, at += step) {
-    repeats = words[at] === last ? repeats + 1 : 0;
-    if (repeats >= SETTLED) continue;
-    last = words[at];
-    turnTo(axis === 'x' ? labelAt(pixel, line) : labelAt(line, pixel), pixel);
+  let index = line * crossAxis.stride + first * stride;
+  for (let pixel = first, repeatCount = 0, previousWord = 0; pixel < end; pixel++, index += stride) {
+    repeatCount = words[index] === previousWord ? repeatCount + 1 : 0;
+    if (repeatCount >= STABLE_REPEAT_COUNT) continue;
+    previousWord = words[index];
+    startRun(axis === 'x' ? getLabel(pixel, line) : getLabel(line, pixel), pixel);
   }
-  turnTo(CLEAR, end);
+  startRun(TRANSPARENT, end);
   return runs;
 }

@@ -1,56 +1,74 @@
 import type { Texture } from './texture';
 
-/** Pictures up to these many pixels long are always, often, or at most sprites. */
+/** Long sides in pixels: a `tiny` picture is always a sprite, a `small` one often, and one above `max` never. */
 export const SPRITE_SIDE = { tiny: 32, small: 64, max: 512 };
 
-const SMALL_SPRITE = { maxColors: 64, maxRamped: 0.85 };
+const SMALL_SPRITE = { maxColorCount: 64, minContrastShare: 0.12, maxRampShare: 0.85, minRepeatShare: 0.05 };
 const SPRITE = {
-  maxColors: 256,
-  minBoldness: 0.42,
-  maxRamped: 0.55,
-  maxRampedIfShaded: 0.3,
-  minEdges: 0.06,
-  maxUndone: 0.2,
-  maxGrain: 0.35,
+  maxColorCount: 256,
+  highContrastShare: 0.42,
+  maxRampShare: { highContrast: 0.55, lowContrast: 0.3 },
+  minEdgeShare: 0.06,
+  maxGrainShare: 0.35,
 };
-const DITHERING = { minUndone: 0.4, minEdges: 0.18 };
-const CLEAN_ARTWORK = { maxGrain: 0.06, minBoldness: 0.09, minFewTones: 0.95 };
-/** The fewer tones a picture has, the more grain is put down to JPEG. */
-const NOISY_ARTWORK = { minRamped: 0.85, sureFewTones: 0.97, fewTonesFrom: 0.72, grainPerFewTones: 0.8 };
+/** A photo saved with few colours. The ordered dithering of pixel art repeats more. */
+const ERROR_DIFFUSION = { minReversalShare: 0.2, maxRepeatShare: 0.62 };
 
-/** Whether pixels were placed one by one, in a subject `side` pixels long. */
-export function looksLikePixelArt(texture: Texture, side: number): boolean {
-  const { colors, boldness, ramped, edges, undone, grain, hasMargins } = texture;
-  if (side <= SPRITE_SIDE.tiny) return true;
-  const isBold = boldness >= SPRITE.minBoldness;
-  if (side <= SPRITE_SIDE.small)
-    return colors <= SMALL_SPRITE.maxColors || (isBold && ramped <= SMALL_SPRITE.maxRamped);
+/** Weights of a logistic regression that separates rendered clip art from photos. */
+const ARTWORK_WEIGHTS = {
+  edgeVariationShare: 9.3,
+  grainShare: -20.8,
+  dominantToneShare: 6.4,
+  hasMargins: 3.1,
+};
+const MIN_ARTWORK_SCORE = 9.9;
+/** Thin lines reverse like dithering, but have less grain than this. */
+const MIN_DITHERED_GRAIN_SHARE = 0.14;
+
+function isErrorDiffused({ reversalShare, repeatShare, hasMargins }: Texture): boolean {
   return (
-    side <= SPRITE_SIDE.max &&
-    colors <= SPRITE.maxColors &&
-    ramped <= (isBold ? SPRITE.maxRamped : SPRITE.maxRampedIfShaded) &&
-    edges >= SPRITE.minEdges &&
-    grain <= SPRITE.maxGrain &&
-    (hasMargins || undone <= SPRITE.maxUndone)
+    !hasMargins &&
+    reversalShare > ERROR_DIFFUSION.minReversalShare &&
+    repeatShare < ERROR_DIFFUSION.maxRepeatShare
   );
 }
 
-/** Whether the picture is flat areas or even gradients between sharp edges. */
-export function looksLikeArtwork({
-  boldness,
-  ramped,
-  edges,
-  undone,
-  grain,
-  fewTones,
-  hasMargins,
-}: Texture): boolean {
-  if (!hasMargins && undone >= DITHERING.minUndone && edges >= DITHERING.minEdges) return false;
-  // A blurred photo has no grain either, but nor has it edges.
-  if (grain <= CLEAN_ARTWORK.maxGrain)
-    return boldness >= CLEAN_ARTWORK.minBoldness || fewTones >= CLEAN_ARTWORK.minFewTones;
-  const excused = NOISY_ARTWORK.grainPerFewTones * (fewTones - NOISY_ARTWORK.fewTonesFrom);
-  // The blocks of a badly compressed photo have few tones too, but meet without anti-aliasing.
-  const isDrawn = ramped >= NOISY_ARTWORK.minRamped || fewTones >= NOISY_ARTWORK.sureFewTones;
-  return isDrawn && grain <= CLEAN_ARTWORK.maxGrain + excused;
+/** Whether `texture` is that of pixel art at native size, for a subject `side` pixels long. */
+export function isPixelArtTexture(texture: Texture, side: number): boolean {
+  const { colorCount, contrastShare, rampShare, edgeShare, repeatShare, grainShare, hasMargins } = texture;
+  if (side <= SPRITE_SIDE.tiny) return true;
+  const isHighContrast = contrastShare >= SPRITE.highContrastShare;
+  const hasAliasedEdges =
+    edgeShare >= SPRITE.minEdgeShare &&
+    rampShare <= SPRITE.maxRampShare[isHighContrast ? 'highContrast' : 'lowContrast'];
+  if (side <= SPRITE_SIDE.small) {
+    const hasSmallPalette =
+      colorCount <= SMALL_SPRITE.maxColorCount && contrastShare >= SMALL_SPRITE.minContrastShare;
+    const isDrawn = repeatShare >= SMALL_SPRITE.minRepeatShare || (hasMargins && isHighContrast);
+    return (
+      isDrawn &&
+      rampShare <= SMALL_SPRITE.maxRampShare &&
+      (hasAliasedEdges || hasSmallPalette || isHighContrast)
+    );
+  }
+  return (
+    side <= SPRITE_SIDE.max &&
+    hasAliasedEdges &&
+    colorCount <= SPRITE.maxColorCount &&
+    grainShare <= SPRITE.maxGrainShare &&
+    !isErrorDiffused(texture)
+  );
+}
+
+/** Whether `texture` is that of flat areas or linear gradients between sharp edges. */
+export function isArtworkTexture(texture: Texture): boolean {
+  const score =
+    ARTWORK_WEIGHTS.edgeVariationShare * texture.edgeVariationShare +
+    ARTWORK_WEIGHTS.grainShare * texture.grainShare +
+    ARTWORK_WEIGHTS.dominantToneShare * texture.dominantToneShare +
+    (texture.hasMargins ? ARTWORK_WEIGHTS.hasMargins : 0);
+  return (
+    score >= MIN_ARTWORK_SCORE &&
+    !(texture.grainShare >= MIN_DITHERED_GRAIN_SHARE && isErrorDiffused(texture))
+  );
 }

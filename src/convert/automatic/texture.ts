@@ -1,103 +1,158 @@
 import type { Rect } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
 import type { Bitmap } from '../picture/bitmap';
-import { CLEAR_GAP, colorGap, isOpaque, lumaOf } from '../picture/color-gap';
+import { getColorDistance, getLuma, isOpaque, MAX_NOISE_DISTANCE } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
-import { edgeColor, marginColor } from '../picture/margins';
-import { RUN_LENGTH, sampleRuns } from './runs';
+import { findEdgeColor, getMarginColor } from '../picture/margins';
+import { readRun, RUN_LENGTH } from './runs';
 
-/** How a picture's neighbouring pixels differ. The first six are shares, from 0 to 1. */
+/**
+ * Statistics of the steps between neighbouring pixels. An edge is a step of at least `EDGE_DISTANCE`, and an
+ * interior pixel has no edge within two steps. Every share is from 0 to 1.
+ */
 export interface Texture {
-  /** Steps from one pixel to the next that are steep: the density of edges. */
-  edges: number;
-  /** Steep steps among those that change at all. */
-  boldness: number;
-  /** Steep steps that the next step takes back, as in dithering. */
-  undone: number;
-  /** Steep steps that a neighbouring step carries on, as in a smoothed edge. */
-  ramped: number;
-  /** Pixels away from edges that are neither flat nor on an even gradient. */
-  grain: number;
-  /** Pixels away from edges that have one of a few tones. */
-  fewTones: number;
-  colors: number;
+  /** Edges among all steps. */
+  edgeShare: number;
+  /** Edges among the steps that change colour. */
+  contrastShare: number;
+  /** Edges that a neighbouring step continues, as after anti-aliasing or blur. */
+  rampShare: number;
+  /** Edges that the next step reverses, as in dithering. */
+  reversalShare: number;
+  /** The part of the total variation that lies at edges and at steps between two flat areas. */
+  edgeVariationShare: number;
+  /** Opaque pixels that equal the pixel two further on, as in flat areas and ordered dithering. */
+  repeatShare: number;
+  /** Interior pixels that are neither flat nor on a linear gradient. */
+  grainShare: number;
+  /** Interior pixels in the highest few peaks of the luma histogram. */
+  dominantToneShare: number;
+  colorCount: number;
   hasMargins: boolean;
 }
 
-const LEVEL_GAP = 2.5;
-const STEEP_GAP = 28;
-const RAMP_GAP = 5;
-const SURROUNDED_SHARE = 0.92;
-/** The bend in brightness that counts as grain. JPEG's ripples grow with the edge that they lie beside. */
-const GRAIN = { bend: 2.5, perEdge: 0.12 };
-const FEW_TONES = { count: 6, reach: 3 };
+const MAX_RUN_COUNT = 1200;
+const EQUAL_DISTANCE = 2.5;
+const EDGE_DISTANCE = 28;
+/** Between two exactly flat areas, a step this small is also a drawn boundary. */
+const FAINT_EDGE_DISTANCE = 10;
+const RAMP_DISTANCE = 5;
+/** Keeps a silhouette from outweighing the texture inside it. */
+const MAX_STEP_VARIATION = 100;
+const MARGIN_NOISE_DISTANCE = 7;
+const MIN_SURROUNDING_SHARE = 0.92;
+/** The second difference of luma that counts as grain. JPEG ringing grows with the height of a nearby edge. */
+const GRAIN_THRESHOLD = { base: 2.5, perEdgeHeight: 0.12 };
+const DOMINANT_TONES = { count: 6, width: 7 };
 
-class Tally {
+class StepCounts {
   steps = 0;
   changes = 0;
-  steep = 0;
-  undone = 0;
-  ramped = 0;
-  calm = 0;
-  grainy = 0;
-  readonly tones = new Array<number>(256).fill(0);
+  edges = 0;
+  ramps = 0;
+  reversals = 0;
+  variation = 0;
+  edgeVariation = 0;
+  opaque = 0;
+  repeats = 0;
+  interior = 0;
+  grain = 0;
+  readonly lumaHistogram = new Int32Array(256);
   readonly colors = new Set<number>();
 
   addRun(run: number[]): void {
-    const gaps = run.slice(1).map((word, i) => colorGap(run[i], word));
-    const grainBend = GRAIN.bend + GRAIN.perEdge * Math.max(...gaps);
+    const distances: number[] = [];
+    for (let i = 1; i < run.length; i++) distances.push(getColorDistance(run[i - 1], run[i]));
+    const grainThreshold = GRAIN_THRESHOLD.base + GRAIN_THRESHOLD.perEdgeHeight * Math.max(...distances);
     for (let i = 2; i < run.length - 2; i++) {
-      this.steps++;
-      if (gaps[i] > LEVEL_GAP) this.changes++;
-      if (gaps[i] >= STEEP_GAP) this.addSteepStep(run, i, gaps[i]);
+      const isNearEdge =
+        Math.max(distances[i - 2], distances[i - 1], distances[i], distances[i + 1]) >= EDGE_DISTANCE;
+      this.addStep(distances[i], isNearEdge || isFaintEdge(run, i));
+      if (distances[i] >= EDGE_DISTANCE) this.addEdge(run, i, distances[i]);
       if (!isOpaque(run[i])) continue;
+      this.opaque++;
       this.colors.add(run[i]);
-      if (Math.max(gaps[i - 2], gaps[i - 1], gaps[i], gaps[i + 1]) >= STEEP_GAP) continue;
-      const luma = lumaOf(run[i]);
-      this.calm++;
-      this.tones[Math.round(luma)]++;
-      if (Math.abs(lumaOf(run[i - 1]) + lumaOf(run[i + 1]) - 2 * luma) > grainBend) this.grainy++;
+      if (run[i] === run[i + 2]) this.repeats++;
+      if (isNearEdge) continue;
+      const luma = getLuma(run[i]);
+      this.interior++;
+      this.lumaHistogram[Math.round(luma)]++;
+      if (Math.abs(getLuma(run[i - 1]) + getLuma(run[i + 1]) - 2 * luma) > grainThreshold) this.grain++;
     }
   }
 
-  private addSteepStep(run: number[], i: number, gap: number): void {
-    const withNext = colorGap(run[i], run[i + 2]);
-    const fades = (run[i] >>> 24) % 255 !== 0 || (run[i + 1] >>> 24) % 255 !== 0;
-    this.steep++;
-    if (withNext < gap / 4) this.undone++;
-    if (fades || Math.max(withNext, colorGap(run[i - 1], run[i + 1])) > gap + RAMP_GAP) this.ramped++;
+  private addStep(distance: number, isAtEdge: boolean): void {
+    const variation = Math.min(distance, MAX_STEP_VARIATION);
+    this.steps++;
+    this.variation += variation;
+    if (isAtEdge) this.edgeVariation += variation;
+    if (distance > EQUAL_DISTANCE) this.changes++;
+  }
+
+  private addEdge(run: number[], i: number, distance: number): void {
+    this.edges++;
+    if (isRamp(run, i, distance)) this.ramps++;
+    if (getColorDistance(run[i], run[i + 2]) < distance / 4) this.reversals++;
   }
 }
 
-/** Empties the fullest few windows of a histogram, and says how much they held. */
-function takeCommonestTones(tones: number[]): number {
-  const windowAt = (tone: number): [number, number] => [
-    Math.max(0, tone - FEW_TONES.reach),
-    tone + FEW_TONES.reach + 1,
-  ];
-  let taken = 0;
-  for (let round = 0; round < FEW_TONES.count; round++) {
-    const sums = tones.map((_, tone) => tones.slice(...windowAt(tone)).reduce((sum, count) => sum + count));
-    const most = Math.max(...sums);
-    tones.fill(0, ...windowAt(sums.indexOf(most)));
-    taken += most;
-  }
-  return taken;
+function isFaintEdge(run: number[], i: number): boolean {
+  const hasFlatSides = run[i - 2] === run[i - 1] && run[i + 2] === run[i + 3];
+  return hasFlatSides && getColorDistance(run[i - 1], run[i + 2]) >= FAINT_EDGE_DISTANCE;
 }
 
-export function* textureOf(bitmap: Bitmap, box: Rect): Work<Texture> {
-  const runs = yield* sampleRuns(bitmap, box, marginColor(bitmap));
-  const tally = new Tally();
-  yield* inSteps(runs.length, 16 * RUN_LENGTH, (index) => tally.addRun(runs[index]));
-  const share = (part: number, whole: number): number => part / Math.max(1, whole);
+function isRamp(run: number[], i: number, distance: number): boolean {
+  const isTranslucent = (run[i] >>> 24) % 255 !== 0 || (run[i + 1] >>> 24) % 255 !== 0;
+  const twoStepDistance = Math.max(
+    getColorDistance(run[i], run[i + 2]),
+    getColorDistance(run[i - 1], run[i + 1]),
+  );
+  return isTranslucent || twoStepDistance > distance + RAMP_DISTANCE;
+}
+
+/** The sum of the highest `DOMINANT_TONES.count` windows of `histogram`, counting no bin twice. */
+function sumDominantTones(histogram: Int32Array): number {
+  const remaining = histogram.slice();
+  let total = 0;
+  for (let peak = 0; peak < DOMINANT_TONES.count; peak++) {
+    let best = { sum: 0, end: 0 };
+    for (let bin = 0, sum = 0; bin < remaining.length; bin++) {
+      sum += remaining[bin] - (bin >= DOMINANT_TONES.width ? remaining[bin - DOMINANT_TONES.width] : 0);
+      if (sum > best.sum) best = { sum, end: bin + 1 };
+    }
+    remaining.fill(0, Math.max(0, best.end - DOMINANT_TONES.width), best.end);
+    total += best.sum;
+  }
+  return total;
+}
+
+function getShare(part: number, total: number): number {
+  return part / Math.max(1, total);
+}
+
+/** Samples `box`, skipping runs that are wholly transparent or margin. */
+export function* measureTexture(bitmap: Bitmap, box: Rect): Work<Texture> {
+  const edgeColor = findEdgeColor(bitmap, MAX_NOISE_DISTANCE);
+  yield 0;
+  const marginColor = getMarginColor(edgeColor);
+  const isContent = (word: number): boolean =>
+    isOpaque(word) && getColorDistance(word, marginColor) > MARGIN_NOISE_DISTANCE;
+  const runCount = Math.min(MAX_RUN_COUNT, box.width * box.height);
+  const counts = new StepCounts();
+  yield* inSteps(runCount, 20 * RUN_LENGTH, (index) => {
+    const run = readRun(bitmap, box, index, runCount);
+    if (run.some(isContent)) counts.addRun(run);
+  });
   return {
-    edges: share(tally.steep, tally.steps),
-    boldness: share(tally.steep, tally.changes),
-    undone: share(tally.undone, tally.steep),
-    ramped: share(tally.ramped, tally.steep),
-    grain: share(tally.grainy, tally.calm),
-    fewTones: share(takeCommonestTones(tally.tones), tally.calm),
-    colors: tally.colors.size,
-    hasMargins: edgeColor(bitmap, CLEAR_GAP).share >= SURROUNDED_SHARE,
+    edgeShare: getShare(counts.edges, counts.steps),
+    contrastShare: getShare(counts.edges, counts.changes),
+    rampShare: getShare(counts.ramps, counts.edges),
+    reversalShare: getShare(counts.reversals, counts.edges),
+    edgeVariationShare: getShare(counts.edgeVariation, counts.variation),
+    repeatShare: getShare(counts.repeats, counts.opaque),
+    grainShare: getShare(counts.grain, counts.interior),
+    dominantToneShare: getShare(sumDominantTones(counts.lumaHistogram), counts.interior),
+    colorCount: counts.colors.size,
+    hasMargins: edgeColor.share >= MIN_SURROUNDING_SHARE,
   };
 }

@@ -1,5 +1,5 @@
 import { stage, type Work } from '../../pattern/work';
-import { blankBitmap, packWord, type Bitmap } from './bitmap';
+import { createBitmap, packWord, type Bitmap } from './bitmap';
 import { inSteps } from './in-steps';
 import type { View } from './view';
 
@@ -43,13 +43,13 @@ function addSpan(words: Int32Array, rowStart: number, span: Span, weight: number
   let g = ((first >> 8) & 255) * firstAlpha + ((last >> 8) & 255) * lastAlpha;
   let b = ((first >> 16) & 255) * firstAlpha + ((last >> 16) & 255) * lastAlpha;
   let alpha = firstAlpha + lastAlpha;
-  for (let at = rowStart + span.first + 1; at < end;) {
-    const stop = end - at > MAX_PACKED_RUN ? at + MAX_PACKED_RUN : end;
-    let opaque = stop - at;
+  for (let index = rowStart + span.first + 1; index < end;) {
+    const stop = end - index > MAX_PACKED_RUN ? index + MAX_PACKED_RUN : end;
+    let opaque = stop - index;
     let redBlue = 0;
     let green = 0;
-    for (; at < stop; at++) {
-      const word = words[at];
+    for (; index < stop; index++) {
+      const word = words[index];
       const own = word >>> 24;
       if (own === 255) {
         redBlue += word & 0xff00ff;
@@ -83,7 +83,7 @@ function shareOf(pixel: number, span: Span): number {
 /** One pixel per cell. Colour is weighted by covered area and by alpha; alpha is the share that is covered. */
 export function* boxAverage({ bitmap, frame, extent }: View): Work<Bitmap> {
   const { columns, rows } = frame;
-  const averaged = blankBitmap(columns, rows);
+  const averaged = createBitmap(columns, rows);
   const across = spansAlong(frame.x, frame.width, columns, extent.width);
   const cellArea = (frame.width / columns) * (frame.height / rows);
   const lineCost = Math.min(frame.width, bitmap.width) + 8 * columns;
@@ -97,10 +97,15 @@ export function* boxAverage({ bitmap, frame, extent }: View): Work<Bitmap> {
         addSpan(bitmap.words, y * bitmap.width, across[i], weight, sums);
     });
     yield* stage(down.cell / rows, (down.cell + 1) / rows, adding);
-    for (let x = 0, at = 0; x < columns; x++, at += SUMS_PER_CELL) {
-      const alpha = sums[at + 3];
+    for (let x = 0, index = 0; x < columns; x++, index += SUMS_PER_CELL) {
+      const alpha = sums[index + 3];
       if (alpha / cellArea < 0.5) continue;
-      const word = packWord(sums[at] / alpha, sums[at + 1] / alpha, sums[at + 2] / alpha, alpha / cellArea);
+      const word = packWord(
+        sums[index] / alpha,
+        sums[index + 1] / alpha,
+        sums[index + 2] / alpha,
+        alpha / cellArea,
+      );
       averaged.words[down.cell * columns + x] = word;
     }
   }

@@ -1,12 +1,12 @@
 import type { Rect } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
 import type { Bitmap } from './bitmap';
-import { CLEAR_GAP, colorGap } from './color-gap';
+import { MAX_NOISE_DISTANCE, getColorDistance } from './color-distance';
 import { inSteps } from './in-steps';
 
 export interface EdgeColor {
   word: number;
-  /** The part of the picture's edge that has this colour. */
+  /** The fraction of the picture's edge that has this colour. */
   share: number;
 }
 
@@ -15,7 +15,7 @@ const SAMPLES_PER_SIDE = 24;
 const CORNER_WEIGHT = 6;
 const MIN_MARGIN_SHARE = 0.55;
 
-function edgeSamples({ width, height, words }: Bitmap): number[] {
+function sampleEdgePixels({ width, height, words }: Bitmap): number[] {
   const bottom = (height - 1) * width;
   const samples: number[] = [];
   for (let i = 0; i < CORNER_WEIGHT; i++) {
@@ -29,45 +29,53 @@ function edgeSamples({ width, height, words }: Bitmap): number[] {
   return samples;
 }
 
-/** The colour, perhaps transparent, that best stands for the picture's edge to within `maxGap`. */
-export function edgeColor(bitmap: Bitmap, maxGap: number): EdgeColor {
-  const samples = edgeSamples(bitmap);
+/** The colour, perhaps transparent, that best represents the picture's edge to within `maxDistance`. */
+export function findEdgeColor(bitmap: Bitmap, maxDistance: number): EdgeColor {
+  const samples = sampleEdgePixels(bitmap);
   let best = { word: 0, share: 0, support: 0 };
   for (const word of new Set(samples)) {
-    const gaps = samples.map((other) => colorGap(word, other)).filter((gap) => gap <= maxGap);
-    const support = gaps.reduce((sum, gap) => sum + 2 * maxGap - gap, 0);
-    if (support > best.support) best = { word, share: gaps.length / samples.length, support };
+    let matchCount = 0;
+    let support = 0;
+    for (let index = 0; index < samples.length; index++) {
+      const distance = getColorDistance(word, samples[index]);
+      if (distance > maxDistance) continue;
+      matchCount++;
+      support += 2 * maxDistance - distance;
+    }
+    if (support > best.support) best = { word, share: matchCount / samples.length, support };
   }
   return best;
 }
 
 /** The colour of the picture's plain margins; transparent if it has none. */
-export function marginColor(bitmap: Bitmap): number {
-  const edge = edgeColor(bitmap, CLEAR_GAP);
+export function getMarginColor(edge: EdgeColor): number {
   return edge.share >= MIN_MARGIN_SHARE ? edge.word : 0;
 }
 
-/** What is left without transparent or plain margins. Null if the picture is all margin. */
-export function* insideMargins(bitmap: Bitmap): Work<Rect | null> {
+/** The bounding box inside the transparent or plain margins. Null if the picture is all margin. */
+export function* findContentBox(bitmap: Bitmap): Work<Rect | null> {
   const { width, height, words } = bitmap;
-  const margin = marginColor(bitmap);
-  const contentFrom = (start: number, end: number, step: number): number => {
-    let at = start;
+  const margin = getMarginColor(findEdgeColor(bitmap, MAX_NOISE_DISTANCE));
+  yield 0;
+  const findContentIndex = (start: number, end: number, step: number): number => {
+    let index = start;
     while (
-      at !== end &&
-      (words[at] >= 0 || words[at] === margin || colorGap(words[at], margin) <= CLEAR_GAP)
+      index !== end &&
+      (words[index] >= 0 ||
+        words[index] === margin ||
+        getColorDistance(words[index], margin) <= MAX_NOISE_DISTANCE)
     ) {
-      at += step;
+      index += step;
     }
-    return at;
+    return index;
   };
   let [left, top, right, bottom] = [width, height, 0, 0];
-  yield* inSteps(height, width, (y) => {
+  yield* inSteps(height, 2 * width, (y) => {
     const start = y * width;
-    const first = contentFrom(start, start + width, 1);
+    const first = findContentIndex(start, start + width, 1);
     if (first === start + width) return;
     left = Math.min(left, first - start);
-    right = Math.max(right, contentFrom(start + width - 1, first, -1) + 1 - start);
+    right = Math.max(right, findContentIndex(start + width - 1, first, -1) + 1 - start);
     top = Math.min(top, y);
     bottom = y + 1;
   });

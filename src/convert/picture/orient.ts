@@ -1,5 +1,5 @@
 import { orientSize, unorientPoint, type Orientation } from '../../pattern/orientation';
-import { blankBitmap, type Bitmap } from './bitmap';
+import { createBitmap, type Bitmap } from './bitmap';
 
 export function orientBitmap(bitmap: Bitmap, orientation: Orientation): Bitmap {
   const { width, height } = orientSize(bitmap, orientation);
@@ -10,7 +10,7 @@ export function orientBitmap(bitmap: Bitmap, orientation: Orientation): Bitmap {
   const origin = sourceOf(0, 0);
   const across = sourceOf(1, 0) - origin;
   const down = sourceOf(0, 1) - origin;
-  const oriented = blankBitmap(width, height);
+  const oriented = createBitmap(width, height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++)
       oriented.words[y * width + x] = bitmap.words[origin + x * across + y * down];

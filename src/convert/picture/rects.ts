@@ -3,40 +3,40 @@ import type { Layer } from './bitmap';
 
 export type Placement = Omit<Layer, 'words'>;
 
-export function longSide({ width, height }: Size): number {
+export function getLongSide({ width, height }: Size): number {
   return Math.max(width, height);
 }
 
 /** From the picture's coordinates to a layer's pixels. */
 export function toLayer(rect: Rect, { width, height, area }: Placement): Rect {
-  const across = width / area.width;
-  const down = height / area.height;
+  const scaleX = width / area.width;
+  const scaleY = height / area.height;
   return {
-    x: (rect.x - area.x) * across,
-    y: (rect.y - area.y) * down,
-    width: rect.width * across,
-    height: rect.height * down,
+    x: (rect.x - area.x) * scaleX,
+    y: (rect.y - area.y) * scaleY,
+    width: rect.width * scaleX,
+    height: rect.height * scaleY,
   };
 }
 
 export function fromLayer(rect: Rect, { width, height, area }: Placement): Rect {
-  const across = area.width / width;
-  const down = area.height / height;
+  const scaleX = area.width / width;
+  const scaleY = area.height / height;
   return {
-    x: area.x + rect.x * across,
-    y: area.y + rect.y * down,
-    width: rect.width * across,
-    height: rect.height * down,
+    x: area.x + rect.x * scaleX,
+    y: area.y + rect.y * scaleY,
+    width: rect.width * scaleX,
+    height: rect.height * scaleY,
   };
 }
 
-/** The whole pixels of a bitmap that lie within `padding` of a rectangle. There may be none. */
-export function pixelsAround(rect: Rect, padding: number, bitmap: Size): Rect {
-  const across = { min: 0, max: bitmap.width };
-  const down = { min: 0, max: bitmap.height };
-  const x = clamp(Math.floor(rect.x - padding), across);
-  const y = clamp(Math.floor(rect.y - padding), down);
-  const right = clamp(Math.ceil(rect.x + rect.width + padding), across);
-  const bottom = clamp(Math.ceil(rect.y + rect.height + padding), down);
+/** The whole pixels of `bitmap` that lie within `padding` of `rect`. The result may be empty. */
+export function getPixelBounds(rect: Rect, padding: number, bitmap: Size): Rect {
+  const rangeX = { min: 0, max: bitmap.width };
+  const rangeY = { min: 0, max: bitmap.height };
+  const x = clamp(Math.floor(rect.x - padding), rangeX);
+  const y = clamp(Math.floor(rect.y - padding), rangeY);
+  const right = clamp(Math.ceil(rect.x + rect.width + padding), rangeX);
+  const bottom = clamp(Math.ceil(rect.y + rect.height + padding), rangeY);
   return { x, y, width: right - x, height: bottom - y };
 }

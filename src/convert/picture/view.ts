@@ -11,28 +11,28 @@ export interface Frame extends Rect, GridSize {}
 export interface View {
   bitmap: Bitmap;
   frame: Frame;
-  /** Where the picture ends. The last pixels of a shrunk copy can reach past it. */
+  /** Where the picture ends. The last pixels of a downsampled level can extend past it. */
   extent: Size;
 }
 
 const MIN_PIXELS_PER_CELL_SIDE = 4;
 
-/** The sharpest level at which the frame holds at most `maxPixels`, as far as its cells allow. */
-export function levelFor(levels: readonly Level[], frame: Frame, maxPixels: number): Level {
+/** The largest level at which `frame` covers at most `maxPixels`, subject to `MIN_PIXELS_PER_CELL_SIDE`. */
+export function selectLevel(levels: readonly Level[], frame: Frame, maxPixels: number): Level {
   const cellSide = Math.min(frame.width / frame.columns, frame.height / frame.rows);
-  const fine = levels.filter(({ scale }) => scale === 1 || cellSide / scale >= MIN_PIXELS_PER_CELL_SIDE);
+  const eligible = levels.filter(({ scale }) => scale === 1 || cellSide / scale >= MIN_PIXELS_PER_CELL_SIDE);
   const area = frame.width * frame.height;
-  return fine.find(({ scale }) => area / (scale * scale) <= maxPixels) ?? fine[fine.length - 1];
+  return eligible.find(({ scale }) => area / (scale * scale) <= maxPixels) ?? eligible[eligible.length - 1];
 }
 
-export function viewOf(layer: Layer, frame: Frame, picture: Size): View {
-  const whole = toLayer(boundsOf(picture), layer);
+export function createView(layer: Layer, frame: Frame, picture: Size): View {
+  const bounds = toLayer(boundsOf(picture), layer);
   return {
     bitmap: layer,
     frame: { ...frame, ...toLayer(frame, layer) },
     extent: {
-      width: Math.min(layer.width, whole.x + whole.width),
-      height: Math.min(layer.height, whole.y + whole.height),
+      width: Math.min(layer.width, bounds.x + bounds.width),
+      height: Math.min(layer.height, bounds.y + bounds.height),
     },
   };
 }

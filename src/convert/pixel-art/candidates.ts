@@ -1,78 +1,92 @@
 import type { Range } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
 import { MIN_PITCH, type Lattice, type Spacing } from './lattice';
-import { halvedLines, profilesOf, type ScanLines } from './scan-lines';
-import { firstCrest, spectrumOf } from './spectrum';
+import { computeProfiles, halveLines, type ScanLines } from './scan-lines';
+import { computeSpectrum, findPhaseOffset } from './spectrum';
 
-/** Each halving of the lines searches one more octave, in bands too narrow to hold a period and its overtone. */
-const COARSER_PERIODS: Range[] = [
+export interface Candidate extends Lattice {
+  /** The height of the spectral peak divided by the mean of its band. */
+  prominence: number;
+}
+
+/** Each halving of the lines searches one more octave, in bands too narrow to hold a period and its harmonic. */
+const OCTAVE_BANDS: Range[] = [
   { min: 3, max: 4.25 },
   { min: 4.25, max: 6 },
 ];
-const FINEST_PERIODS: Range[] = [{ min: MIN_PITCH, max: 3 }, ...COARSER_PERIODS];
-const MIN_LENGTH = 14;
-/** A peak must be this many times as strong as the mean of its band. */
+const FULL_RESOLUTION_BANDS: Range[] = [{ min: MIN_PITCH, max: 3 }, ...OCTAVE_BANDS];
+const MIN_LINE_LENGTH = 14;
 const MIN_PROMINENCE = 1.3;
-const PADDING = 4;
-const MAX_SPECTRUM_SIZE = 8192;
+const ZERO_PADDING_FACTOR = 4;
+const MAX_PADDED_SIZE = 4096;
 
-function spectrumSize(length: number): number {
+function getSpectrumSize(length: number): number {
   let size = 1;
-  while (size < Math.max(length, Math.min(PADDING * length, MAX_SPECTRUM_SIZE))) size *= 2;
+  while (size < Math.max(length, Math.min(ZERO_PADDING_FACTOR * length, MAX_PADDED_SIZE))) size *= 2;
   return size;
 }
 
-/** The strongest frequency that both axes share, if it stands out. */
-function sharedPeak([across, down]: Float64Array[], periods: Range): number | null {
-  const from = Math.floor(across.length / periods.max);
-  const to = Math.ceil(across.length / periods.min);
-  let peak = from;
+/** The strongest frequency bin that both axes share within `periods`. */
+function findSharedPeak([x, y]: Float64Array[], periods: Range): { bin: number; prominence: number } {
+  const firstBin = Math.floor(x.length / periods.max);
+  const lastBin = Math.ceil(x.length / periods.min);
+  let peak = firstBin;
   let sum = 0;
-  for (let k = from; k <= to; k++) {
-    sum += across[k] + down[k];
-    if (across[k] * down[k] > across[peak] * down[peak]) peak = k;
+  for (let bin = firstBin; bin <= lastBin; bin++) {
+    sum += x[bin] + y[bin];
+    if (x[bin] * y[bin] > x[peak] * y[peak]) peak = bin;
   }
-  return across[peak] + down[peak] > (MIN_PROMINENCE * sum) / (to - from + 1) ? peak : null;
+  const mean = sum / (lastBin - firstBin + 1);
+  return { bin: peak, prominence: mean > 0 ? (x[peak] + y[peak]) / mean : 0 };
 }
 
-/** Rounding the enlarged size gives each axis a slightly different period, so each climbs to its own summit. */
-function periodNear(spectrum: Float64Array, start: number): number {
-  let k = start;
-  while (spectrum[k + 1] > spectrum[k]) k++;
-  while (k > 1 && spectrum[k - 1] > spectrum[k]) k--;
-  const curvature = 2 * spectrum[k] - spectrum[k - 1] - spectrum[k + 1];
-  const between = curvature > 0 ? (spectrum[k + 1] - spectrum[k - 1]) / (2 * curvature) : 0;
-  return Math.max(MIN_PITCH, spectrum.length / (k + between));
+/** Rounding the enlarged size gives each axis a slightly different period, so each uses its own local maximum. */
+function findPeriodNear(spectrum: Float64Array, startBin: number): number {
+  let bin = startBin;
+  while (spectrum[bin + 1] > spectrum[bin]) bin++;
+  while (bin > 1 && spectrum[bin - 1] > spectrum[bin]) bin--;
+  const curvature = 2 * spectrum[bin] - spectrum[bin - 1] - spectrum[bin + 1];
+  const fraction = curvature > 0 ? (spectrum[bin + 1] - spectrum[bin - 1]) / (2 * curvature) : 0;
+  return Math.max(MIN_PITCH, spectrum.length / (bin + fraction));
 }
 
-function* latticesAt(axes: ScanLines[], scale: number): Work<Lattice[]> {
-  const size = spectrumSize(Math.max(axes[0].length, axes[1].length));
-  const profiles = [yield* profilesOf(axes[0]), yield* profilesOf(axes[1])];
-  const lattices: Lattice[] = [];
-  for (const kind of ['slope', 'bend'] as const) {
-    const spectra = [yield* spectrumOf(profiles[0][kind], size), yield* spectrumOf(profiles[1][kind], size)];
-    for (const periods of scale === 1 ? FINEST_PERIODS : COARSER_PERIODS) {
-      const peak = sharedPeak(spectra, periods);
-      if (peak === null) continue;
-      const spacing = (axis: number): Spacing => {
-        const period = periodNear(spectra[axis], peak);
-        const crest = firstCrest(profiles[axis][kind], period);
-        const border = kind === 'slope' ? crest : crest + 0.5 - period / 2;
-        return { pitch: period * scale, offset: border * scale };
+function* findCandidatesAtScale(axes: ScanLines[], scale: number, bands: Range[]): Work<Candidate[]> {
+  const size = getSpectrumSize(Math.max(axes[0].length, axes[1].length));
+  const profiles = [yield* computeProfiles(axes[0]), yield* computeProfiles(axes[1])];
+  const candidates: Candidate[] = [];
+  for (const kind of ['slope', 'curvature'] as const) {
+    const spectra = [
+      yield* computeSpectrum(profiles[0][kind], size),
+      yield* computeSpectrum(profiles[1][kind], size),
+    ];
+    for (const periods of bands) {
+      const { bin, prominence } = findSharedPeak(spectra, periods);
+      if (prominence < MIN_PROMINENCE) continue;
+      const measureSpacing = (axis: number): Spacing => {
+        const period = findPeriodNear(spectra[axis], bin);
+        const phaseOffset = findPhaseOffset(profiles[axis][kind], period);
+        const boundary = kind === 'slope' ? phaseOffset : phaseOffset + 0.5 - period / 2;
+        return { pitch: period * scale, offset: boundary * scale };
       };
-      lattices.push({ x: spacing(0), y: spacing(1) });
+      candidates.push({ x: measureSpacing(0), y: measureSpacing(1), prominence });
+      yield 1;
     }
   }
-  return lattices;
+  return candidates;
 }
 
-/** Lattices that the lines' rhythm suggests, measured from the start of the lines. */
-export function* candidateLattices(across: ScanLines, down: ScanLines): Work<Lattice[]> {
-  const lattices: Lattice[] = [];
-  let axes = [across, down];
-  for (let scale = 1; Math.min(axes[0].length, axes[1].length) >= MIN_LENGTH; scale *= 2) {
-    lattices.push(...(yield* latticesAt(axes, scale)));
-    axes = [yield* halvedLines(axes[0]), yield* halvedLines(axes[1])];
+/** Lattices at the spectral peaks of the lines, most prominent first. Offsets count from the start of the lines. */
+export function* findCandidates(x: ScanLines, y: ScanLines, minPitch: number): Work<Candidate[]> {
+  const candidates: Candidate[] = [];
+  let axes = [x, y];
+  for (let scale = 1; Math.min(axes[0].length, axes[1].length) >= MIN_LINE_LENGTH; scale *= 2) {
+    const bands = (scale === 1 ? FULL_RESOLUTION_BANDS : OCTAVE_BANDS).filter(
+      ({ max }) => max * scale >= minPitch,
+    );
+    if (bands.length > 0) candidates.push(...(yield* findCandidatesAtScale(axes, scale, bands)));
+    axes = [yield* halveLines(axes[0]), yield* halveLines(axes[1])];
   }
-  return lattices;
+  return candidates.sort(
+    (a, b) => b.prominence - a.prominence || a.x.pitch - b.x.pitch || a.x.offset - b.x.offset,
+  );
 }

@@ -1,90 +1,111 @@
 import type { Rect } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
+import { SPRITE_SIDE } from '../automatic/classify';
 import type { Bitmap } from '../picture/bitmap';
-import type { Placement } from '../picture/rects';
-import { candidateLattices } from './candidates';
-import { fitOf, type Fit } from './fit';
-import { gridOver, MIN_PITCH, pixelsWithin, type Lattice, type Spacing } from './lattice';
-import { scanLines, type ScanLines } from './scan-lines';
+import { getLongSide, type Placement } from '../picture/rects';
+import { findCandidates } from './candidates';
+import type { Fit } from './fit';
+import { fitSpacing, refineFit, snapToPicture, type AxisFit } from './fit-axis';
+import { isPitchMultiple, placeGrid, type Lattice } from './lattice';
+import { readScanLines, type ScanLines } from './scan-lines';
 
-export interface Enlargement extends Fit {
+export interface GridFit extends Fit {
   grid: Placement;
 }
 
-/** Lines along one axis, which begin `start` pixels into a picture of `size` pixels. */
-interface Axis {
-  lines: ScanLines;
-  start: number;
-  size: number;
+interface LatticeFit extends Fit {
+  x: AxisFit;
+  y: AxisFit;
 }
 
-const MAX_AXIS_MISFIT = 0.33;
+const EARLY_EXIT = { candidateCount: 12, misfit: 0.45 };
+const REFINED_FIT_COUNT = 3;
+const MAX_AXIS_MISFIT = { beforeRefinement: 0.6, afterRefinement: 0.33 };
 /** Below this pitch, rounding and JPEG blur a larger part of each sprite pixel. */
 const FINE_PITCH = 3.5;
-const MAX_MISFIT = { fine: { crisp: 0.18, smooth: 0.3 }, coarse: { crisp: 0.085, smooth: 0.21 } };
-const AS_GOOD = { times: 4, plus: 0.006 };
-const MIN_PIXELS_ACROSS = 5;
+const MAX_MISFIT = { fine: { crisp: 0.1, smooth: 0.3 }, coarse: { crisp: 0.06, smooth: 0.26 } };
+/** A grid of few cells fits any blurred shape by chance, so it must fit more closely. */
+const MAX_MISFIT_PER_CELL = 0.022;
+const HARMONIC_MISFIT = { factor: 4, tolerance: { crisp: 0.006, smooth: 0.08 } };
+const MIN_CELL_COUNT = { shortSide: 3.5, longSide: 5 };
 const MAX_PITCH_RATIO = 1.08;
-/** In sprite pixels: how near to both edges of the picture a spacing must end to be tried as filling it. */
-const SNAP_REACH = 0.4;
-/** Most enlargements fill their picture, so that reading wins unless it is clearly worse. */
-const SNAP_ADVANTAGE = 0.01;
 
 function isPlausible({ x, y }: Lattice, content: Rect): boolean {
   const isSquare = Math.max(x.pitch / y.pitch, y.pitch / x.pitch) <= MAX_PITCH_RATIO;
-  return isSquare && Math.min(content.width / x.pitch, content.height / y.pitch) >= MIN_PIXELS_ACROSS;
-}
-
-/** The better of a measured spacing and its like that fills the picture exactly, in picture coordinates. */
-function* fitAxis({ lines, start, size }: Axis, measured: Spacing): Work<Fit & Spacing> {
-  const free = { pitch: measured.pitch, offset: measured.offset + start, ...(yield* fitOf(lines, measured)) };
-  const within = pixelsWithin(free, size);
-  const overhang = Math.max(
-    Math.abs(within.start),
-    Math.abs(within.start + within.count * free.pitch - size),
-  );
-  if (overhang > SNAP_REACH * free.pitch + 0.5) return free;
-  const pitch = size / Math.min(within.count, Math.floor(size / MIN_PITCH));
-  const snapped = { pitch, offset: 0, ...(yield* fitOf(lines, { pitch, offset: -start })) };
-  return snapped.misfit <= free.misfit + SNAP_ADVANTAGE
-    ? { ...snapped, misfit: Math.min(snapped.misfit, free.misfit) }
-    : free;
-}
-
-function pitchOf({ grid }: Enlargement): number {
-  return grid.area.width / grid.width;
-}
-
-function isConvincing(fit: Enlargement): boolean {
+  const cellCounts = [content.width / x.pitch, content.height / y.pitch];
   return (
-    fit.misfit <= MAX_MISFIT[pitchOf(fit) < FINE_PITCH ? 'fine' : 'coarse'][fit.isCrisp ? 'crisp' : 'smooth']
+    isSquare &&
+    Math.min(...cellCounts) >= MIN_CELL_COUNT.shortSide &&
+    Math.max(...cellCounts) >= MIN_CELL_COUNT.longSide
   );
 }
 
-/** A half or a third of the true pitch fits as well as the pitch itself, so take the coarsest good fit. */
-function coarsestGoodFit(fits: Enlargement[]): Enlargement | null {
-  if (fits.length === 0) return null;
-  const least = Math.min(...fits.map(({ misfit }) => misfit));
-  const good = fits.filter(({ misfit }) => misfit <= AS_GOOD.times * least + AS_GOOD.plus);
-  const coarsest = Math.max(...good.map(pitchOf));
-  return good
-    .filter((fit) => pitchOf(fit) * MAX_PITCH_RATIO >= coarsest)
-    .reduce((a, b) => (b.misfit < a.misfit ? b : a));
+function isAcceptable({ x, y, misfit, isCrisp }: LatticeFit, content: Rect): boolean {
+  if (misfit > (MAX_MISFIT_PER_CELL * getLongSide(content)) / x.pitch) return false;
+  const maxMisfit = MAX_MISFIT[x.pitch < FINE_PITCH ? 'fine' : 'coarse'][isCrisp ? 'crisp' : 'smooth'];
+  return misfit <= maxMisfit && Math.max(x.misfit, y.misfit) <= MAX_AXIS_MISFIT.afterRefinement;
 }
 
-/** The likeliest grid of an enlarged sprite, judged from a few lines through `content`. */
-export function* findGrid(picture: Bitmap, content: Rect): Work<Enlargement | null> {
-  const across = { lines: yield* scanLines(picture, content, 'x'), start: content.x, size: picture.width };
-  const down = { lines: yield* scanLines(picture, content, 'y'), start: content.y, size: picture.height };
-  const fits: Enlargement[] = [];
-  for (const lattice of yield* candidateLattices(across.lines, down.lines)) {
-    if (!isPlausible(lattice, content)) continue;
-    const x = yield* fitAxis(across, lattice.x);
-    if (x.misfit > MAX_AXIS_MISFIT) continue;
-    const y = yield* fitAxis(down, lattice.y);
-    if (y.misfit > MAX_AXIS_MISFIT) continue;
-    const misfit = (x.misfit + y.misfit) / 2;
-    fits.push({ grid: gridOver(picture, { x, y }), misfit, isCrisp: x.isCrisp && y.isCrisp });
+function combineFits(x: AxisFit, y: AxisFit): LatticeFit {
+  return { x, y, misfit: (x.misfit + y.misfit) / 2, isCrisp: x.isCrisp && y.isCrisp };
+}
+
+function compareMisfit(a: LatticeFit, b: LatticeFit): number {
+  return a.misfit - b.misfit || b.x.pitch - a.x.pitch || a.x.offset - b.x.offset;
+}
+
+/** Harmonics of the true pitch fit as well as the pitch itself, and so do their aliases if edges are crisp. */
+function selectFundamental(fits: LatticeFit[]): LatticeFit {
+  const [best, ...others] = [...fits].sort(compareMisfit);
+  const maxMisfit =
+    HARMONIC_MISFIT.factor * best.misfit + HARMONIC_MISFIT.tolerance[best.isCrisp ? 'crisp' : 'smooth'];
+  let selected = best;
+  for (const fit of others) {
+    if (fit.misfit > maxMisfit || fit.x.pitch <= MAX_PITCH_RATIO * selected.x.pitch) continue;
+    if (fit.isCrisp || isPitchMultiple(fit.x.pitch, best.x.pitch)) selected = fit;
   }
-  return coarsestGoodFit(fits.filter(isConvincing));
+  return selected;
+}
+
+/** The fits that are close enough to refine. */
+function* fitCandidates(linesX: ScanLines, linesY: ScanLines, candidates: Lattice[]): Work<LatticeFit[]> {
+  const fits: LatticeFit[] = [];
+  for (let index = 0; index < candidates.length; index++) {
+    // Most photos end here, which saves fitting their many weak peaks.
+    if (index === EARLY_EXIT.candidateCount && fits.every(({ misfit }) => misfit > EARLY_EXIT.misfit))
+      return [];
+    const x = yield* fitSpacing(linesX, candidates[index].x);
+    if (x.misfit > MAX_AXIS_MISFIT.beforeRefinement) continue;
+    const y = yield* fitSpacing(linesY, candidates[index].y);
+    if (y.misfit <= MAX_AXIS_MISFIT.beforeRefinement) fits.push(combineFits(x, y));
+  }
+  return fits;
+}
+
+/** Refines the best few fits, and every coarser one that could be their fundamental. */
+function* refineFits(linesX: ScanLines, linesY: ScanLines, fits: LatticeFit[]): Work<LatticeFit[]> {
+  const ranked = [...fits].sort(compareMisfit);
+  const promising = ranked.filter(
+    ({ x }, rank) => rank < REFINED_FIT_COUNT || x.pitch > MAX_PITCH_RATIO * ranked[0].x.pitch,
+  );
+  const refined: LatticeFit[] = [];
+  for (const { x, y } of promising) {
+    refined.push(combineFits(yield* refineFit(linesX, x), yield* refineFit(linesY, y)));
+  }
+  return refined;
+}
+
+/** The most likely grid of an enlarged sprite, estimated from scan lines through `content`. */
+export function* findGrid(picture: Bitmap, content: Rect): Work<GridFit | null> {
+  const linesX = yield* readScanLines(picture, content, 'x');
+  const linesY = yield* readScanLines(picture, content, 'y');
+  const candidates = yield* findCandidates(linesX, linesY, getLongSide(content) / SPRITE_SIDE.max);
+  const plausible = candidates.filter((candidate) => isPlausible(candidate, content));
+  const initialFits = yield* fitCandidates(linesX, linesY, plausible);
+  const fits = (yield* refineFits(linesX, linesY, initialFits)).filter((fit) => isAcceptable(fit, content));
+  if (fits.length === 0) return null;
+  const fit = selectFundamental(fits);
+  const x = yield* snapToPicture({ lines: linesX, start: content.x, size: picture.width }, fit.x);
+  const y = yield* snapToPicture({ lines: linesY, start: content.y, size: picture.height }, fit.y);
+  return { grid: placeGrid(picture, { x, y }), misfit: fit.misfit, isCrisp: fit.isCrisp };
 }

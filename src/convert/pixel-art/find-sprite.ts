@@ -1,55 +1,91 @@
-import { boundsOf, centerOf, rectAround, type Rect } from '../../pattern/geometry';
+import { boundsOf, centerOf, rectAround, type Rect, type Size } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
-import { looksLikePixelArt, SPRITE_SIDE } from '../automatic/classify';
-import { textureOf } from '../automatic/texture';
+import { isPixelArtTexture, SPRITE_SIDE } from '../automatic/classify';
+import { measureTexture } from '../automatic/texture';
 import type { Bitmap, Layer } from '../picture/bitmap';
-import { fromLayer, longSide, pixelsAround, toLayer } from '../picture/rects';
-import { findGrid } from './find-grid';
+import type { Level } from '../picture/levels';
+import { fromLayer, getLongSide, getPixelBounds, toLayer, type Placement } from '../picture/rects';
+import { findGrid, type GridFit } from './find-grid';
 import { hasFineDetail } from './fine-detail';
-import { largestBlock } from './largest-block';
+import { findLargestBlock } from './largest-block';
+import { isPitchMultiple } from './lattice';
 import { readSprite } from './read-sprite';
 
 export interface Sprite extends Layer {
-  /** The drawing without its margins, in the sprite's pixels. */
+  /** The bounding box without margins, in sprite pixels. */
   subject: Rect;
 }
 
-/** Picture pixels read around a subject, so that its outer edges count too. */
-const SURROUND = 8;
-/** A larger subject is judged from this much of its middle before all of it is read. */
-const PATCH_SIDE = 80;
-/** A block that is most of the content would only repeat the search. */
+/** Picture pixels read around the content, so that its outer edges count too. */
+const CONTENT_PADDING = 8;
+/** A larger subject is classified from a central patch of this size before all of it is read. */
+const PATCH_SIZE = { width: 80, height: 80 };
+/** A block that covers more of the content than this would only repeat the search. */
 const MAX_BLOCK_SHARE = 0.7;
-/** Squares as clean as this, and as few, are meant to be seen, whatever they show. */
-const MOSAIC = { maxMisfit: 0.05, maxSide: 130 };
+const MAX_MISFIT = { lossless: 0.005, unconfirmed: 0.02, exact: 0.05 };
+/** JPEG ringing widens the content box by about this share of its short side. */
+const BORDER_SHARE = 0.04;
+/** The weaker the fit, the more contrast a detail needs to count as evidence of a sprite. */
+const MIN_EDGE_DISTANCE = { exact: 8, approximate: 20 };
+/** Exact squares, at most this many a side, are pixel art whatever their texture. */
+const MAX_MOSAIC_SIDE = 130;
+const MAX_LOSSLESS_COLOR_COUNT = 64;
 
-function* spriteIn(picture: Bitmap, content: Rect): Work<Sprite | null> {
-  const found = yield* findGrid(picture, pixelsAround(content, SURROUND, picture));
-  if (!found) return null;
-  const { grid, isCrisp, misfit } = found;
-  const subject = pixelsAround(toLayer(content, grid), 0, grid);
-  const side = longSide(subject);
-  const isClean = misfit <= MOSAIC.maxMisfit;
-  // Icons and screenshots drawn with straight edges roughly fit many a fine grid.
-  if (side > (isCrisp && !isClean ? SPRITE_SIDE.small : SPRITE_SIDE.max)) return null;
-  const middle = pixelsAround(
-    rectAround(centerOf(subject), { width: PATCH_SIDE, height: PATCH_SIDE }),
-    0,
-    grid,
-  );
-  const patch = yield* readSprite(picture, { ...middle, area: fromLayer(middle, grid) }, isCrisp);
-  if (!(yield* hasFineDetail(patch))) return null;
-  const isMosaic = isCrisp && isClean && side <= MOSAIC.maxSide;
-  if (!isMosaic && !looksLikePixelArt(yield* textureOf(patch, boundsOf(patch)), side)) return null;
-  const isWhole = patch.width === grid.width && patch.height === grid.height;
-  return { ...(isWhole ? patch : yield* readSprite(picture, grid, isCrisp)), area: grid.area, subject };
+function fillsPicture({ area }: Placement, picture: Size): boolean {
+  return area.x === 0 && area.y === 0 && area.width === picture.width && area.height === picture.height;
 }
 
-/** The sprite that the picture is an enlargement or a screenshot of. `content` is in the thumbnail's pixels. */
-export function* findEnlargedSprite(picture: Bitmap, thumbnail: Layer, content: Rect): Work<Sprite | null> {
-  const sprite = yield* spriteIn(picture, fromLayer(content, thumbnail));
+/**
+ * The four straight edges of a border fit many grids and outweigh what is inside them. So unless the grid fills
+ * the picture, search again without the outermost `borderWidth` pixels of `content`.
+ */
+function* findContentGrid(picture: Bitmap, content: Rect, borderWidth: number): Work<GridFit | null> {
+  const padded = yield* findGrid(picture, getPixelBounds(content, CONTENT_PADDING, picture));
+  const hasMargins = content.width < picture.width || content.height < picture.height;
+  if (!hasMargins || (padded && fillsPicture(padded.grid, picture))) return padded;
+  const interior = getPixelBounds(content, -borderWidth, picture);
+  const inset = interior.width > 0 && interior.height > 0 ? yield* findGrid(picture, interior) : null;
+  if (!padded) return inset;
+  if (inset) return isPitchMultiple(getPitch(padded), getPitch(inset)) ? padded : inset;
+  // The interior of a tiny sprite can have too few edges of its own.
+  const isTiny = getLongSide(content) / getPitch(padded) <= SPRITE_SIDE.tiny;
+  return isTiny && padded.misfit <= MAX_MISFIT.unconfirmed ? padded : null;
+}
+
+function getPitch({ grid }: GridFit): number {
+  return grid.area.width / grid.width;
+}
+
+/** Smoothing and JPEG leave many colours. A small picture with few is native or a lossless enlargement. */
+function isSmallAndLossless(picture: Bitmap): boolean {
+  return getLongSide(picture) <= SPRITE_SIDE.small && new Set(picture.words).size <= MAX_LOSSLESS_COLOR_COUNT;
+}
+
+function* findSpriteIn(picture: Bitmap, thumbnail: Level, thumbnailBox: Rect): Work<Sprite | null> {
+  const content = fromLayer(thumbnailBox, thumbnail);
+  const borderWidth = thumbnail.scale + BORDER_SHARE * Math.min(content.width, content.height);
+  const fit = yield* findContentGrid(picture, content, borderWidth);
+  if (!fit || (fit.misfit > MAX_MISFIT.lossless && isSmallAndLossless(picture))) return null;
+  const { grid, isCrisp, misfit } = fit;
+  const subject = getPixelBounds(toLayer(content, grid), 0, grid);
+  const side = getLongSide(subject);
+  const isExact = misfit <= MAX_MISFIT.exact;
+  // Icons and user interfaces with axis-aligned edges fit many fine grids approximately.
+  if (side > (isCrisp && !isExact ? SPRITE_SIDE.small : SPRITE_SIDE.max)) return null;
+  const patchBox = getPixelBounds(rectAround(centerOf(subject), PATCH_SIZE), 0, grid);
+  const patch = yield* readSprite(picture, { ...patchBox, area: fromLayer(patchBox, grid) }, isCrisp);
+  if (!(yield* hasFineDetail(patch, MIN_EDGE_DISTANCE[isExact ? 'exact' : 'approximate']))) return null;
+  const isMosaic = isCrisp && isExact && side <= MAX_MOSAIC_SIDE;
+  if (!isMosaic && !isPixelArtTexture(yield* measureTexture(patch, boundsOf(patch)), side)) return null;
+  const isComplete = patch.width === grid.width && patch.height === grid.height;
+  return { ...(isComplete ? patch : yield* readSprite(picture, grid, isCrisp)), area: grid.area, subject };
+}
+
+/** The sprite that `picture` is an enlargement or a screenshot of. `content` is in the pixels of `thumbnail`. */
+export function* findEnlargedSprite(picture: Bitmap, thumbnail: Level, content: Rect): Work<Sprite | null> {
+  const sprite = yield* findSpriteIn(picture, thumbnail, content);
   if (sprite) return sprite;
-  const block = yield* largestBlock(thumbnail);
+  const block = yield* findLargestBlock(thumbnail);
   const share = (block.width * block.height) / (content.width * content.height);
-  return share > 0 && share <= MAX_BLOCK_SHARE ? yield* spriteIn(picture, fromLayer(block, thumbnail)) : null;
+  return share > 0 && share <= MAX_BLOCK_SHARE ? yield* findSpriteIn(picture, thumbnail, block) : null;
 }

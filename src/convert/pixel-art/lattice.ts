@@ -8,6 +8,7 @@ export interface Spacing {
 }
 
 export const MIN_PITCH = 2;
+const MAX_PITCH_ERROR = 0.035;
 
 export interface Lattice {
   x: Spacing;
@@ -15,20 +16,25 @@ export interface Lattice {
 }
 
 /** The sprite pixels whose centres lie between 0 and `length`. */
-export function pixelsWithin({ pitch, offset }: Spacing, length: number): { start: number; count: number } {
+export function getCellsWithin({ pitch, offset }: Spacing, length: number): { start: number; count: number } {
   const start = offset - Math.round(offset / pitch) * pitch;
   return { start, count: Math.max(1, Math.round((length - start) / pitch)) };
 }
 
-export function gridOver(picture: Size, { x, y }: Lattice): Placement {
-  const across = pixelsWithin(x, picture.width);
-  const down = pixelsWithin(y, picture.height);
+export function placeGrid(picture: Size, { x, y }: Lattice): Placement {
+  const columns = getCellsWithin(x, picture.width);
+  const rows = getCellsWithin(y, picture.height);
   // Single precision makes a grid that fills the picture end exactly at its edge.
   const area = {
-    x: across.start,
-    y: down.start,
-    width: Math.fround(across.count * x.pitch),
-    height: Math.fround(down.count * y.pitch),
+    x: columns.start,
+    y: rows.start,
+    width: Math.fround(columns.count * x.pitch),
+    height: Math.fround(rows.count * y.pitch),
   };
-  return { width: across.count, height: down.count, area };
+  return { width: columns.count, height: rows.count, area };
+}
+
+export function isPitchMultiple(pitch: number, basePitch: number): boolean {
+  const ratio = pitch / basePitch;
+  return Math.abs(ratio - Math.round(ratio)) <= MAX_PITCH_ERROR * ratio;
 }

@@ -1,38 +1,47 @@
 import type { Work } from '../../pattern/work';
 import type { Bitmap } from '../picture/bitmap';
-import { CLEAR_GAP, colorGap, isOpaque } from '../picture/color-gap';
+import { MAX_NOISE_DISTANCE, getColorDistance, isOpaque } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
 
-/** Even beside edges, where smoothing and JPEG do their damage, this share of neighbours were drawn alike. */
-const ALIKE_SHARE = 0.25;
-const BINS_PER_GAP = 8;
-const BINS = 64 * BINS_PER_GAP;
+/** At least this share of neighbouring pixels along an edge are equal in the original sprite. */
+const EQUAL_PAIR_SHARE = 0.25;
+const BINS_PER_UNIT = 8;
+const BIN_COUNT = 64 * BINS_PER_UNIT;
 
-/** The typical gap between neighbours that the artist drew alike, beside the edges of `layout` (or its own). */
-export function* noiseOf({ width, height, words }: Bitmap, layout?: Bitmap): Work<number> {
+/** The mean distance of the most similar neighbours along the edges of `layout`, by default the bitmap itself. */
+export function* measureNoise({ width, height, words }: Bitmap, layout?: Bitmap): Work<number> {
   const guide = layout?.words ?? words;
-  const counts = new Int32Array(BINS);
-  let pairs = 0;
-  const compare = (at: number, along: number, across: number): void => {
-    if (!isOpaque(guide[at] & guide[at + along])) return;
+  const counts = new Int32Array(BIN_COUNT);
+  let pairCount = 0;
+  const addPair = (index: number, pairStride: number, edgeStride: number): void => {
+    if (!isOpaque(guide[index] & guide[index + pairStride])) return;
     if (
-      colorGap(guide[at], guide[at + across]) < CLEAR_GAP &&
-      colorGap(guide[at], guide[at - across]) < CLEAR_GAP
+      getColorDistance(guide[index], guide[index + edgeStride]) < MAX_NOISE_DISTANCE &&
+      getColorDistance(guide[index], guide[index - edgeStride]) < MAX_NOISE_DISTANCE
     )
       return;
-    counts[Math.min(BINS - 1, Math.round(colorGap(words[at], words[at + along]) * BINS_PER_GAP))]++;
-    pairs++;
+    counts[
+      Math.min(
+        BIN_COUNT - 1,
+        Math.round(getColorDistance(words[index], words[index + pairStride]) * BINS_PER_UNIT),
+      )
+    ]++;
+    pairCount++;
   };
   yield* inSteps(height - 2, 10 * width, (above) => {
-    for (let at = (above + 1) * width + 1; at < (above + 2) * width - 1; at++) {
-      compare(at, 1, width);
-      compare(at, width, 1);
+    for (let index = (above + 1) * width + 1; index < (above + 2) * width - 1; index++) {
+      addPair(index, 1, width);
+      addPair(index, width, 1);
     }
   });
-  const alike = Math.max(1, ALIKE_SHARE * pairs);
+  const equalPairCount = Math.max(1, EQUAL_PAIR_SHARE * pairCount);
   let sum = 0;
-  for (let bin = 0, left = alike; bin < BINS && left > 0; left -= counts[bin++]) {
-    sum += (Math.min(left, counts[bin]) * bin) / BINS_PER_GAP;
+  for (
+    let bin = 0, remaining = equalPairCount;
+    bin < BIN_COUNT && remaining > 0;
+    remaining -= counts[bin++]
+  ) {
+    sum += (Math.min(remaining, counts[bin]) * bin) / BINS_PER_UNIT;
   }
-  return sum / alike;
+  return sum / equalPairCount;
 }

@@ -1,6 +1,6 @@
 import type { Work } from '../../pattern/work';
-import { blankBitmap, type Bitmap } from '../picture/bitmap';
-import { isOpaque, lumaOf } from '../picture/color-gap';
+import { createBitmap, type Bitmap } from '../picture/bitmap';
+import { isOpaque, getLuma } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
 import type { View } from '../picture/view';
 
@@ -12,7 +12,7 @@ const SPREAD = [0.2, CENTER[0], 0.8];
 
 /** The colour of most of the samples where there is one, and never a mixture. */
 function medianByLuma(samples: number[]): number {
-  const lumas = samples.map(lumaOf);
+  const lumas = samples.map(getLuma);
   const middle = samples.length >> 1;
   for (let i = 0; ; i++) {
     let darker = 0;
@@ -26,7 +26,7 @@ function medianByLuma(samples: number[]): number {
 export function* sampleCells({ bitmap, frame }: View): Work<Bitmap> {
   const { width, height, words } = bitmap;
   const { columns, rows } = frame;
-  const cells = blankBitmap(columns, rows);
+  const cells = createBitmap(columns, rows);
   const places = frame.width / columns <= MAX_SINGLE_SAMPLE_SIDE ? CENTER : SPREAD;
   const count = places.length * places.length;
   yield* inSteps(columns * rows, 5 * count, (cell) => {

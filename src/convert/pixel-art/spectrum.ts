@@ -4,30 +4,35 @@ import { inSteps } from '../picture/in-steps';
 const PHASE_STEPS = 128;
 
 /** The cosine of an angle given in turns, from its Taylor series, since `Math.cos` differs between engines. */
-function cosine(turns: number): number {
+function computeCosine(turns: number): number {
   const angle = 2 * Math.PI * (turns - Math.round(turns));
   let sum = 1;
   for (let power = 20; power > 0; power -= 2) sum = 1 - (sum * angle * angle) / (power * (power - 1));
   return sum;
 }
 
-function sine(turns: number): number {
-  return cosine(turns - 0.25);
+function computeSine(turns: number): number {
+  return computeCosine(turns - 0.25);
 }
 
+const PHASORS = Array.from({ length: PHASE_STEPS }, (_, step) => ({
+  cos: computeCosine(step / PHASE_STEPS),
+  sin: computeSine(step / PHASE_STEPS),
+}));
+
 /** One pass of the Cooley–Tukey transform: joins pairs of transforms of size `half`. */
-function joinHalves(real: Float64Array, imaginary: Float64Array, half: number): void {
-  const stepCos = cosine(0.5 / half);
-  const stepSin = sine(0.5 / half);
+function applyButterflies(real: Float64Array, imaginary: Float64Array, half: number): void {
+  const stepCos = computeCosine(0.5 / half);
+  const stepSin = computeSine(0.5 / half);
   for (let first = 0, cos = 1, sin = 0; first < half; first++) {
     for (let even = first, size = real.length; even < size; even += 2 * half) {
       const odd = even + half;
-      const turnedReal = real[odd] * cos - imaginary[odd] * sin;
-      const turnedImaginary = real[odd] * sin + imaginary[odd] * cos;
-      real[odd] = real[even] - turnedReal;
-      imaginary[odd] = imaginary[even] - turnedImaginary;
-      real[even] += turnedReal;
-      imaginary[even] += turnedImaginary;
+      const rotatedReal = real[odd] * cos - imaginary[odd] * sin;
+      const rotatedImaginary = real[odd] * sin + imaginary[odd] * cos;
+      real[odd] = real[even] - rotatedReal;
+      imaginary[odd] = imaginary[even] - rotatedImaginary;
+      real[even] += rotatedReal;
+      imaginary[even] += rotatedImaginary;
     }
     const nextCos = cos * stepCos - sin * stepSin;
     sin = cos * stepSin + sin * stepCos;
@@ -35,40 +40,37 @@ function joinHalves(real: Float64Array, imaginary: Float64Array, half: number): 
   }
 }
 
-function meanOf(signal: Float64Array): number {
+function computeMean(signal: Float64Array): number {
   return signal.reduce((sum, value) => sum + value, 0) / signal.length;
 }
 
-/** Entry `k` is the strength of the period `size / k`. `size` is a power of two that holds the signal. */
-export function* spectrumOf(signal: Float64Array, size: number): Work<Float64Array> {
+/** Entry `k` is the magnitude at the period `size / k`. `size` is a power of two that holds the signal. */
+export function* computeSpectrum(signal: Float64Array, size: number): Work<Float64Array> {
   const real = new Float64Array(size);
   const imaginary = new Float64Array(size);
-  const mean = meanOf(signal);
+  const mean = computeMean(signal);
   for (let index = 0, reversed = 0; index < signal.length; index++) {
     real[reversed] = signal[index] - mean;
     let bit = size >> 1;
     for (; reversed & bit; bit >>= 1) reversed ^= bit;
     reversed |= bit;
   }
-  yield* inSteps(31 - Math.clz32(size), 2 * size, (pass) => joinHalves(real, imaginary, 1 << pass));
+  yield* inSteps(31 - Math.clz32(size), 2 * size, (pass) => applyButterflies(real, imaginary, 1 << pass));
   return real.map((value, k) => Math.sqrt(value * value + imaginary[k] * imaginary[k]));
 }
 
-/** Where the signal's wave of this period has its first crest. */
-export function firstCrest(signal: Float64Array, period: number): number {
-  const mean = meanOf(signal);
-  const cos = cosine(1 / period);
-  const sin = sine(1 / period);
+/** The position of the first maximum of the component of `signal` with this `period`. */
+export function findPhaseOffset(signal: Float64Array, period: number): number {
+  const mean = computeMean(signal);
+  const cos = computeCosine(1 / period);
+  const sin = computeSine(1 / period);
   let real = 0;
   let imaginary = 0;
   for (let index = signal.length - 1; index >= 0; index--) {
-    const turnedReal = real * cos - imaginary * sin;
+    const rotatedReal = real * cos - imaginary * sin;
     imaginary = real * sin + imaginary * cos;
-    real = turnedReal + signal[index] - mean;
+    real = rotatedReal + signal[index] - mean;
   }
-  const heights = Array.from(
-    { length: PHASE_STEPS },
-    (_, step) => real * cosine(step / PHASE_STEPS) + imaginary * sine(step / PHASE_STEPS),
-  );
-  return (heights.indexOf(Math.max(...heights)) / PHASE_STEPS) * period;
+  const correlations = PHASORS.map((phasor) => real * phasor.cos + imaginary * phasor.sin);
+  return (correlations.indexOf(Math.max(...correlations)) / PHASE_STEPS) * period;
 }

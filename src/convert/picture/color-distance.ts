@@ -1,22 +1,22 @@
-/** The gap between black and white, and between any colour and a transparent pixel. */
-const FULL_GAP = 255;
+/** The distance between black and white, and between any colour and a transparent pixel. */
+const MAX_DISTANCE = 255;
 
-/** Colours further apart than this differ by design, not by JPEG's ripples. */
-export const CLEAR_GAP = 20;
+/** A larger distance is a real colour difference, not JPEG noise. */
+export const MAX_NOISE_DISTANCE = 20;
 
 /** Alpha of 128 or more sets a word's sign bit. */
 export function isOpaque(word: number): boolean {
   return word < 0;
 }
 
-export function lumaOf(word: number): number {
+export function getLuma(word: number): number {
   return 0.299 * (word & 255) + 0.587 * ((word >> 8) & 255) + 0.114 * ((word >> 16) & 255);
 }
 
 /** Distance in YCbCr: cheap enough for every pixel, and the space in which JPEG adds its noise. */
-export function colorGap(first: number, second: number): number {
+export function getColorDistance(first: number, second: number): number {
   if (first === second || (first | second) >= 0) return 0;
-  if ((first ^ second) < 0) return FULL_GAP;
+  if ((first ^ second) < 0) return MAX_DISTANCE;
   const r = (first & 255) - (second & 255);
   const b = ((first >> 16) & 255) - ((second >> 16) & 255);
   const luma = 0.299 * r + 0.587 * (((first >> 8) & 255) - ((second >> 8) & 255)) + 0.114 * b;
@@ -26,13 +26,13 @@ export function colorGap(first: number, second: number): number {
 }
 
 /** The index of the nearest of `colors`, the earlier one in a tie, or -1 if there are none. */
-export function nearestIndex(colors: readonly number[], word: number): number {
+export function findNearestIndex(colors: readonly number[], word: number): number {
   let nearest = -1;
-  let least = Infinity;
+  let minDistance = Infinity;
   for (let index = 0; index < colors.length; index++) {
-    const gap = colorGap(colors[index], word);
-    if (gap >= least) continue;
-    least = gap;
+    const distance = getColorDistance(colors[index], word);
+    if (distance >= minDistance) continue;
+    minDistance = distance;
     nearest = index;
   }
   return nearest;
