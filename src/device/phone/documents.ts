@@ -4,9 +4,12 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { Documents, IncomingFile, OutgoingFile } from '../device';
-import { temporaryFile } from './temporary-files';
+import { createTemporaryFile, deleteTemporaryFile } from './temporary-files';
 
-function incoming(file: File, name: string): IncomingFile {
+/** The error code with which iOS reports a cancelled print dialog. */
+const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+
+function toIncomingFile(file: File, name: string): IncomingFile {
   return {
     name,
     size: file.size,
@@ -22,32 +25,44 @@ function incoming(file: File, name: string): IncomingFile {
   };
 }
 
-async function handOver(outgoing: OutgoingFile, send: (uri: string) => Promise<void>): Promise<void> {
-  const file = temporaryFile(outgoing.name);
-  let stillInUse = false;
+async function writeOutgoingFile(outgoing: OutgoingFile, destination: File): Promise<void> {
+  // Not `File.write` with `append`: on iOS that raises an Objective-C exception when the disk is full.
+  const handle = destination.open(FileMode.WriteOnly);
   try {
-    await outgoing.write((bytes) => file.write(bytes, { append: true }));
-    await send(file.uri);
-    stillInUse = Platform.OS === 'android';
+    await outgoing.write((bytes) => handle.writeBytes(bytes));
   } finally {
-    if (!stillInUse) file.parentDirectory.delete();
+    handle.close();
   }
 }
 
-async function listShared(): Promise<IncomingFile[]> {
+/** Writes `outgoing` to a temporary file and passes its URI to `openDialog`. */
+async function exportFile(outgoing: OutgoingFile, openDialog: (uri: string) => Promise<void>): Promise<void> {
+  const file = createTemporaryFile(outgoing.name);
+  let isInUse = false;
+  try {
+    await writeOutgoingFile(outgoing, file);
+    await openDialog(file.uri);
+    // On Android, `openDialog` resolves before the receiving app has read the file.
+    isInUse = Platform.OS === 'android';
+  } finally {
+    if (!isInUse) deleteTemporaryFile(file);
+  }
+}
+
+async function listSharedFiles(): Promise<IncomingFile[]> {
   const files = Paths.document.list().filter((entry) => entry instanceof File);
-  return files.filter(({ name }) => !name.startsWith('.')).map((file) => incoming(file, file.name));
+  return files.filter(({ name }) => !name.startsWith('.')).map((file) => toIncomingFile(file, file.name));
 }
 
 export const phoneDocuments: Documents = {
   async pick() {
     // The picker filters by MIME type alone, and most palette files and LMI have none.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    return assets ? incoming(new File(assets[0].uri), assets[0].name) : null;
+    return assets ? toIncomingFile(new File(assets[0].uri), assets[0].name) : null;
   },
-  listShared: Platform.OS === 'ios' ? listShared : undefined,
+  listShared: Platform.OS === 'ios' ? listSharedFiles : undefined,
   async share(file) {
-    await handOver(file, (uri) => shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name }));
+    await exportFile(file, (uri) => shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name }));
     return 'offered';
   },
   async shareText(message) {
@@ -55,8 +70,7 @@ export const phoneDocuments: Documents = {
     return 'offered';
   },
   print: (pdf) =>
-    handOver(pdf, (uri) => printAsync({ uri })).catch((error: { code?: string }) => {
-      // How iOS reports a cancelled dialog.
-      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    exportFile(pdf, (uri) => printAsync({ uri })).catch((error: { code?: string }) => {
+      if (error.code !== PRINT_CANCELLED_CODE) throw error;
     }),
 };

@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import { File } from 'expo-file-system';
 import { chartFontAsset } from '../bundled-assets';
 import type { Drawing } from '../device';
-import { allocated, takeSurfacePixels } from './skia-pixels';
+import { requireAllocated, readAndDisposeSurface } from './skia-pixels';
 
 const UNLIMITED_WIDTH = 100_000;
 
@@ -20,8 +20,10 @@ export const phoneDrawing: Drawing = {
       .addText(text)
       .build();
     paragraph.layout(UNLIMITED_WIDTH);
-    const surface = allocated(Skia.Surface.Make(Math.max(1, Math.ceil(paragraph.getLongestLine())), height));
+    const surface = requireAllocated(
+      Skia.Surface.Make(Math.max(1, Math.ceil(paragraph.getLongestLine())), height),
+    );
     paragraph.paint(surface.getCanvas(), 0, (height - paragraph.getHeight()) / 2);
-    return takeSurfacePixels(surface);
+    return readAndDisposeSurface(surface);
   },
 };

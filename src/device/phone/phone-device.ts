@@ -8,7 +8,7 @@ import { phoneDrawing } from './drawing';
 import { createPhoneFileStore } from './file-store';
 import { phonePictures } from './pictures';
 
-const AWAKE_TAG = 'building';
+const WAKE_LOCK_TAG = 'building';
 
 export const phoneDevice: Device = {
   pictures: phonePictures,
@@ -17,11 +17,11 @@ export const phoneDevice: Device = {
   documents: phoneDocuments,
   drawing: phoneDrawing,
   region: getLocales()[0].regionCode,
-  // `setImmediate` is a microtask here, and would let no touch through.
+  // React Native implements `setImmediate` as a microtask, which would not yield to touch events.
   pause: () => new Promise((resolve) => setTimeout(resolve, 0)),
   keepAwake() {
     // Android rejects both calls while it has no activity, when there is no screen to keep awake either.
-    activateKeepAwakeAsync(AWAKE_TAG).catch(() => undefined);
-    return () => void deactivateKeepAwake(AWAKE_TAG).catch(() => undefined);
+    activateKeepAwakeAsync(WAKE_LOCK_TAG).catch(() => undefined);
+    return () => void deactivateKeepAwake(WAKE_LOCK_TAG).catch(() => undefined);
   },
 };

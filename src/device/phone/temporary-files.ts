@@ -1,27 +1,34 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-const OWN_FOLDER = 'Outgoing';
-const TEMPORARY_FOLDERS = [OWN_FOLDER, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+const APP_DIRECTORY = 'Outgoing';
+/** The app's cache subdirectory, and those that the Expo modules write to. */
+const TEMPORARY_DIRECTORIES = [APP_DIRECTORY, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
-let filesMade = 0;
+let createdFileCount = 0;
 
-/** In a folder of its own, so that the name the user sees needs no suffix. */
-export function temporaryFile(name: string): File {
-  const directory = new Directory(Paths.cache, OWN_FOLDER, `${Date.now()}-${filesMade++}`);
+/** Creates an empty file in a new directory, so that `name` needs no suffix to be unique. */
+export function createTemporaryFile(name: string): File {
+  const directory = new Directory(Paths.cache, APP_DIRECTORY, `${Date.now()}-${createdFileCount++}`);
   directory.create({ intermediates: true });
-  const file = new File(directory, name);
+  // `new File(directory, name)` leaves "[", "]" and "^" unescaped, and Android's `URI.create` throws on them.
+  const file = new File(`${directory.uri.replace(/\/$/, '')}/${encodeURIComponent(name)}`);
   file.create();
   return file;
 }
 
-/** For start-up: on Android a printer or another app may go on reading a file after its dialog has closed. */
+/** Deletes a file from `createTemporaryFile` and its directory, unless the system has already evicted them. */
+export function deleteTemporaryFile({ parentDirectory }: File): void {
+  if (parentDirectory.exists) parentDirectory.delete();
+}
+
+/** Runs at start-up, because on Android a printer or another app may read a file after its dialog has closed. */
 export function clearTemporaryFiles(): void {
-  for (const name of TEMPORARY_FOLDERS) {
+  for (const name of TEMPORARY_DIRECTORIES) {
     const directory = new Directory(Paths.cache, name);
     try {
       if (directory.exists) directory.delete();
     } catch {
-      // No reason not to start: the system empties the cache when it needs the room.
+      // Safe to ignore: the system evicts cache files when storage is low.
     }
   }
 }
