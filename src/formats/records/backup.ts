@@ -77,6 +77,13 @@ async function readLine(file: ReadableFile, offset: number): Promise<string> {
   return strFromU8(await file.read(offset, LINE_BYTES), true).trimEnd();
 }
 
+/** Ignores changes to the trailing whitespace, which affect no entry. */
+async function isLastLine(file: ReadableFile, offset: number): Promise<boolean> {
+  const remainingBytes = file.size - offset;
+  if (remainingBytes <= 0 || remainingBytes >= 2 * LINE_BYTES) return false;
+  return strFromU8(await file.read(offset, remainingBytes), true).trimEnd() === LAST_LINE;
+}
+
 function validateTitle(title: string): void {
   if (title === `${TITLE} ${VERSION}`) return;
   if (!title.includes(TITLE))
@@ -93,12 +100,8 @@ export async function readBackup(file: ReadableFile): Promise<ParsedBackupEntry[
 
   const entries: ParsedBackupEntry[] = [];
   let offset = LINE_BYTES;
-  for (;;) {
-    const line = await readLine(file, offset);
-    const contentsOffset = offset + LINE_BYTES;
-    if (line === LAST_LINE && contentsOffset === file.size) return entries;
-
-    const match = ENTRY_LINE.exec(line);
+  while (!(await isLastLine(file, offset))) {
+    const match = ENTRY_LINE.exec(await readLine(file, offset));
     if (!match) throw new Refusal(DAMAGED_MESSAGE);
     const [, directoryText, name, lengthText, checksum] = match;
     const directory = directoryText as BackupDirectory;
@@ -106,6 +109,7 @@ export async function readBackup(file: ReadableFile): Promise<ParsedBackupEntry[
     if (!ENTRY_NAME.test(name) || length > MAX_ENTRY_BYTES[directory] || entries.length === MAX_ENTRIES)
       throw new Refusal(DAMAGED_MESSAGE);
 
+    const contentsOffset = offset + LINE_BYTES;
     entries.push({
       directory,
       name,
@@ -116,4 +120,5 @@ export async function readBackup(file: ReadableFile): Promise<ParsedBackupEntry[
     });
     offset = contentsOffset + length;
   }
+  return entries;
 }

@@ -52,6 +52,13 @@ test('a file with an unexpected name does not make the backup unreadable', async
   expect(await unpackFiles(backup)).toMatchObject([{ directory: 'templates', bytes }]);
 });
 
+test.each([
+  ['no final newline', FIXTURE.subarray(0, -1)],
+  ['a trailing blank line', Uint8Array.from([...FIXTURE, 0x0a])],
+])('reads a backup with %s', async (_, backup) => {
+  expect(await unpackFiles(backup)).toEqual(await unpackFiles(FIXTURE));
+});
+
 describe('malformed backups', () => {
   test.each([
     ['an empty file', new Uint8Array(), 'not a backup'],
@@ -65,8 +72,8 @@ describe('malformed backups', () => {
     await expect(unpackFiles(bytes)).rejects.toThrow(expectedMessage);
   });
 
-  test('rejects a backup truncated at any length', async () => {
-    for (let length = 0; length < FIXTURE.length; length++)
+  test('rejects a backup truncated anywhere before its last line', async () => {
+    for (let length = 0; length <= FIXTURE.length - 128; length++)
       await expect(unpackFiles(FIXTURE.subarray(0, length))).rejects.toThrow(Refusal);
   });
 

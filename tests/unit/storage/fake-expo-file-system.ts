@@ -3,8 +3,7 @@
 import { posix } from 'node:path';
 import type { FileSystem } from '../../../src/device/phone/file-store';
 
-/** Android 8 and later rename like iOS and write like Android 7, so these two cover both behaviours. */
-export const PLATFORMS = ['iOS', 'Android 7'] as const;
+export const PLATFORMS = ['iOS', 'Android 7', 'Android 8+'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 /** The state that survives an app restart. Keys are absolute paths. */
@@ -103,7 +102,7 @@ export function createFakeFileSystem(
 
     write(contents: string | Uint8Array): void {
       if (typeof contents === 'string') writeFile(this.path, new TextEncoder().encode(contents), false);
-      else writeFile(this.path, contents, disk.platform === 'Android 7');
+      else writeFile(this.path, contents, disk.platform !== 'iOS');
     }
 
     rename(name: string): void {

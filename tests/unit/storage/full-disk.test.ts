@@ -33,7 +33,7 @@ let phone: FakePhone;
 let app: TestApp;
 
 beforeEach(async () => {
-  phone = createFakePhone('Android 7');
+  phone = createFakePhone('Android 8+');
   app = await phone.launchApp();
 });
 
