@@ -1,3 +1,4 @@
+import { clamp } from '../../pattern/geometry';
 import type { Lab } from '../../pattern/lab';
 import { findMinBy } from '../match/find-min';
 import { getScaledDifference } from '../match/metric';
@@ -22,8 +23,10 @@ export interface Blend extends Lab {
 }
 
 const MAX_INKS_PER_BLEND = 3;
+/** A sample of up to this many cells, such as a pupil, is too small to dither and needs an ink of its own. */
+const MAX_UNDITHERED_CELL_COUNT = 2;
 
-export function createBlend(sample: Target, sampleIndex: number, nearWeight: number): Blend {
+export function createBlend(sample: Target, sampleIndex: number, minNearWeight: number): Blend {
   const { l, a, b } = sample.color;
   return {
     l,
@@ -31,7 +34,7 @@ export function createBlend(sample: Target, sampleIndex: number, nearWeight: num
     b,
     sample,
     sampleIndex,
-    nearWeight,
+    nearWeight: clamp(MAX_UNDITHERED_CELL_COUNT / sample.cellCount, { min: minNearWeight, max: 1 }),
     candidates: [],
     cellError: 0,
     cost: 0,

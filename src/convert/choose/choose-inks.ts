@@ -10,7 +10,7 @@ import { chooseStockedSet } from './stocked-set';
 
 const AUTO_MAX_COLOR_COUNT = 30;
 /** Under Auto, `SetLimits.minGain` is a constant plus a term per cell. */
-const AUTO_MIN_GAIN = 20;
+const AUTO_MIN_GAIN = 10;
 const AUTO_MIN_GAIN_PER_CELL = 0.003;
 const NEAR_WEIGHT_DECAY = 0.07;
 

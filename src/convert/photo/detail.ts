@@ -8,8 +8,11 @@ import { getGridIndex, type Grid } from './grid';
 import { getCellWeight } from './options';
 import type { Weights } from './weights';
 
-/** In lightness units. Stronger edges survive dithering without a bias. */
+/** In lightness units. The cap prevents overshoot along strong edges. */
 const MAX_LOCAL_CONTRAST = 4;
+/** A cell with a larger Laplacian is a spot, such as a pupil. `SPOT_WEIGHT` stops it absorbing its neighbours' error. */
+const SPOT_LAPLACIAN = 110;
+const SPOT_WEIGHT = 0.6;
 const NO_LIGHTNESS = -1;
 
 /** Option errors are relative to the bin's mean colour, so each cell starts with its residual from that mean. */
@@ -61,7 +64,8 @@ function writeBiasRow(
     let contrast = laplacian / 3;
     if (contrast > MAX_LOCAL_CONTRAST) contrast = MAX_LOCAL_CONTRAST;
     else if (contrast < -MAX_LOCAL_CONTRAST) contrast = -MAX_LOCAL_CONTRAST;
-    lightnessBias[index] = targetWeights[targetIndices[cell]] * contrast;
+    const isSpot = laplacian > SPOT_LAPLACIAN || laplacian < -SPOT_LAPLACIAN;
+    lightnessBias[index] = (isSpot ? SPOT_WEIGHT : targetWeights[targetIndices[cell]]) * contrast;
   }
 }
 

@@ -7,7 +7,7 @@ import { findLargestTargets, type MatchContext } from '../match/targets';
 import type { InkOption } from './options';
 
 /** Neighbours are similar up to this sum of absolute sRGB channel differences. */
-const MAX_SIMILAR_DISTANCE = 9;
+const MAX_SIMILAR_DISTANCE = 15;
 const MIN_SIMILAR_NEIGHBOR_COUNT = 2;
 /** This many of the largest targets pass their ink to targets within `MAX_MERGE_ERROR`, a squared difference. */
 const DOMINANT_TARGET_COUNT = 16;
