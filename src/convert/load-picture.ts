@@ -22,19 +22,23 @@ export interface LoadedPicture {
 }
 
 /** The preview and a thumbnail for each method, twice over. */
-const REMEMBERED_CELLS = 10;
+const CELL_CACHE_CAPACITY = 10;
 const TYPICAL_YIELD_COUNT = 60;
 
-function gridOf(placement: Placement, part: Rect = boundsOf(placement)): SpriteGrid {
-  return { ...fromLayer(part, placement), columns: part.width, rows: part.height };
+function toSpriteGrid(placement: Placement, region: Rect = boundsOf(placement)): SpriteGrid {
+  return { ...fromLayer(region, placement), columns: region.width, rows: region.height };
 }
 
-/** Margins are kept unless only they put the sprite past the size limits, as in a screenshot. */
-function* startingGrid(sprite: Sprite): Work<SpriteGrid> {
-  const whole = gridOf(sprite);
-  if (!spriteExceedsLimits(whole)) return whole;
-  const parts = [(yield* findContentBox(sprite)) ?? sprite.subject, sprite.subject];
-  return parts.map((part) => gridOf(sprite, part)).find((grid) => !spriteExceedsLimits(grid)) ?? whole;
+/** Margins are kept unless they hold other content, or they alone put the sprite past the size limits. */
+function* getStartingGrid(sprite: Sprite): Work<SpriteGrid> {
+  if (sprite.isInScreenshot) return toSpriteGrid(sprite, sprite.subject);
+  const fullGrid = toSpriteGrid(sprite);
+  if (!spriteExceedsLimits(fullGrid)) return fullGrid;
+  const regions = [(yield* findContentBox(sprite)) ?? sprite.subject, sprite.subject];
+  return (
+    regions.map((region) => toSpriteGrid(sprite, region)).find((grid) => !spriteExceedsLimits(grid)) ??
+    fullGrid
+  );
 }
 
 /** Keeps a reference to `pixels`, which must not change afterwards. */
@@ -42,11 +46,11 @@ export function* loadPicture(pixels: Pixels): Work<LoadedPicture> {
   const { width, height } = pixels;
   const levels = yield* stage(0, 0.7, buildLevels(toBitmap(pixels)));
   const { kind, sprite } = yield* stage(0.7, 0.95, creeping(TYPICAL_YIELD_COUNT, detectKind(levels)));
-  const grid = sprite ? yield* stage(0.95, 1, startingGrid(sprite)) : gridOf(levels[0]);
+  const grid = sprite ? yield* stage(0.95, 1, getStartingGrid(sprite)) : toSpriteGrid(levels[0]);
   return {
     facts: { width, height, kind, grid },
     levels,
     sprite,
-    memos: { cells: new Memo(REMEMBERED_CELLS), mask: new Memo(2), artistColors: new Memo(1) },
+    memos: { cells: new Memo(CELL_CACHE_CAPACITY), mask: new Memo(2), artistColors: new Memo(1) },
   };
 }

@@ -73,7 +73,7 @@ export function* cleanStrokes(drawing: Drawing): Work<void> {
   const { cells, areas, drawnBy, columns } = drawing;
   // Of the two corners of a step, the one that the stroke barely touches goes first.
   for (const coversMost of [false, true]) {
-    yield* inSteps(cells.length / columns, 60 * columns, (y) => {
+    yield* inSteps(cells.length / columns, 150 * columns, (y) => {
       for (let cell = y * columns; cell < (y + 1) * columns; cell++) {
         const stroke = drawnBy[cell];
         if (stroke?.label !== cells[cell] || (areas[cell] === cells[cell]) !== coversMost) continue;

@@ -2,7 +2,7 @@ import type { Work } from '../../pattern/work';
 import type { Bitmap } from '../picture/bitmap';
 import { getColorDistance } from '../picture/color-distance';
 
-const PIXELS_PER_YIELD = 8000;
+const PIXELS_PER_YIELD = 5000;
 export const FILLED = 1;
 /** A pixel at which the fill stopped. */
 export const BOUNDARY = 2;

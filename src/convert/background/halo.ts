@@ -44,7 +44,7 @@ export function* fillHalo(bitmap: Bitmap, { states, boundary }: FillResult, sour
   let frontier = boundary;
   for (let iteration = 0; iteration < HALO_WIDTH; iteration++) {
     const halo: number[] = [];
-    yield* inSteps(frontier.length, 3 * WINDOW_PIXELS, (index) => {
+    yield* inSteps(frontier.length, 5 * WINDOW_PIXELS, (index) => {
       if (isHalo(bitmap, states, frontier[index], source)) halo.push(frontier[index]);
     });
     frontier = [];

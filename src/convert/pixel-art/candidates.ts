@@ -2,7 +2,7 @@ import type { Range } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
 import { MIN_PITCH, type Lattice, type Spacing } from './lattice';
 import { computeProfiles, halveLines, type ScanLines } from './scan-lines';
-import { computeSpectrum, findPhaseOffset } from './spectrum';
+import { computeSpectra, findPhaseOffset } from './spectrum';
 
 export interface Candidate extends Lattice {
   /** The height of the spectral peak divided by the mean of its band. */
@@ -18,7 +18,7 @@ const FULL_RESOLUTION_BANDS: Range[] = [{ min: MIN_PITCH, max: 3 }, ...OCTAVE_BA
 const MIN_LINE_LENGTH = 14;
 const MIN_PROMINENCE = 1.3;
 const ZERO_PADDING_FACTOR = 4;
-const MAX_PADDED_SIZE = 4096;
+const MAX_PADDED_SIZE = 2048;
 
 function getSpectrumSize(length: number): number {
   let size = 1;
@@ -55,10 +55,7 @@ function* findCandidatesAtScale(axes: ScanLines[], scale: number, bands: Range[]
   const profiles = [yield* computeProfiles(axes[0]), yield* computeProfiles(axes[1])];
   const candidates: Candidate[] = [];
   for (const kind of ['slope', 'curvature'] as const) {
-    const spectra = [
-      yield* computeSpectrum(profiles[0][kind], size),
-      yield* computeSpectrum(profiles[1][kind], size),
-    ];
+    const spectra = yield* computeSpectra(profiles[0][kind], profiles[1][kind], size);
     for (const periods of bands) {
       const { bin, prominence } = findSharedPeak(spectra, periods);
       if (prominence < MIN_PROMINENCE) continue;
@@ -69,7 +66,6 @@ function* findCandidatesAtScale(axes: ScanLines[], scale: number, bands: Range[]
         return { pitch: period * scale, offset: boundary * scale };
       };
       candidates.push({ x: measureSpacing(0), y: measureSpacing(1), prominence });
-      yield 1;
     }
   }
   return candidates;

@@ -20,13 +20,14 @@ interface LatticeFit extends Fit {
 
 const EARLY_EXIT = { candidateCount: 12, misfit: 0.45 };
 const REFINED_FIT_COUNT = 3;
+const MAX_REFINEMENT_GAIN = 0.12;
 const MAX_AXIS_MISFIT = { beforeRefinement: 0.6, afterRefinement: 0.33 };
 /** Below this pitch, rounding and JPEG blur a larger part of each sprite pixel. */
 const FINE_PITCH = 3.5;
 const MAX_MISFIT = { fine: { crisp: 0.1, smooth: 0.3 }, coarse: { crisp: 0.06, smooth: 0.26 } };
 /** A grid of few cells fits any blurred shape by chance, so it must fit more closely. */
 const MAX_MISFIT_PER_CELL = 0.022;
-const HARMONIC_MISFIT = { factor: 4, tolerance: { crisp: 0.006, smooth: 0.08 } };
+const HARMONIC_MISFIT = { crisp: { factor: 3, tolerance: 0.008 }, smooth: { factor: 1.5, tolerance: 0.08 } };
 const MIN_CELL_COUNT = { shortSide: 3.5, longSide: 5 };
 const MAX_PITCH_RATIO = 1.08;
 
@@ -55,42 +56,50 @@ function compareMisfit(a: LatticeFit, b: LatticeFit): number {
 }
 
 /** Harmonics of the true pitch fit as well as the pitch itself, and so do their aliases if edges are crisp. */
+function isPossibleFundamental(fit: LatticeFit, harmonic: LatticeFit): boolean {
+  const isCoarser = fit.x.pitch > MAX_PITCH_RATIO * harmonic.x.pitch;
+  return isCoarser && (fit.isCrisp || isPitchMultiple(fit.x.pitch, harmonic.x.pitch));
+}
+
 function selectFundamental(fits: LatticeFit[]): LatticeFit {
   const [best, ...others] = [...fits].sort(compareMisfit);
-  const maxMisfit =
-    HARMONIC_MISFIT.factor * best.misfit + HARMONIC_MISFIT.tolerance[best.isCrisp ? 'crisp' : 'smooth'];
+  const { factor, tolerance } = HARMONIC_MISFIT[best.isCrisp ? 'crisp' : 'smooth'];
+  const maxMisfit = factor * best.misfit + tolerance;
   let selected = best;
   for (const fit of others) {
-    if (fit.misfit > maxMisfit || fit.x.pitch <= MAX_PITCH_RATIO * selected.x.pitch) continue;
-    if (fit.isCrisp || isPitchMultiple(fit.x.pitch, best.x.pitch)) selected = fit;
+    const isCoarser = fit.x.pitch > MAX_PITCH_RATIO * selected.x.pitch;
+    if (isCoarser && fit.misfit <= maxMisfit && isPossibleFundamental(fit, best)) selected = fit;
   }
   return selected;
 }
 
-/** The fits that are close enough to refine. */
+/** The fits that are close enough to refine. None, unless a prominent candidate is promising. */
 function* fitCandidates(linesX: ScanLines, linesY: ScanLines, candidates: Lattice[]): Work<LatticeFit[]> {
   const fits: LatticeFit[] = [];
+  const hasPromisingFit = (): boolean => fits.some(({ misfit }) => misfit <= EARLY_EXIT.misfit);
   for (let index = 0; index < candidates.length; index++) {
     // Most photos end here, which saves fitting their many weak peaks.
-    if (index === EARLY_EXIT.candidateCount && fits.every(({ misfit }) => misfit > EARLY_EXIT.misfit))
-      return [];
+    if (index === EARLY_EXIT.candidateCount && !hasPromisingFit()) break;
     const x = yield* fitSpacing(linesX, candidates[index].x);
     if (x.misfit > MAX_AXIS_MISFIT.beforeRefinement) continue;
     const y = yield* fitSpacing(linesY, candidates[index].y);
     if (y.misfit <= MAX_AXIS_MISFIT.beforeRefinement) fits.push(combineFits(x, y));
   }
-  return fits;
+  return hasPromisingFit() ? fits : [];
 }
 
-/** Refines the best few fits, and every coarser one that could be their fundamental. */
+/** Refines the best few fits, and every other one that could be the fundamental of the best. */
 function* refineFits(linesX: ScanLines, linesY: ScanLines, fits: LatticeFit[]): Work<LatticeFit[]> {
   const ranked = [...fits].sort(compareMisfit);
-  const promising = ranked.filter(
-    ({ x }, rank) => rank < REFINED_FIT_COUNT || x.pitch > MAX_PITCH_RATIO * ranked[0].x.pitch,
-  );
+  const promising = ranked.filter((fit, rank) => {
+    const isCompetitive = rank < REFINED_FIT_COUNT && fit.misfit <= ranked[0].misfit + MAX_REFINEMENT_GAIN;
+    return isCompetitive || isPossibleFundamental(fit, ranked[0]);
+  });
   const refined: LatticeFit[] = [];
-  for (const { x, y } of promising) {
-    refined.push(combineFits(yield* refineFit(linesX, x), yield* refineFit(linesY, y)));
+  for (const fit of promising) {
+    const x = yield* refineFit(linesX, fit.x);
+    if (x.misfit <= MAX_AXIS_MISFIT.afterRefinement)
+      refined.push(combineFits(x, yield* refineFit(linesY, fit.y)));
   }
   return refined;
 }

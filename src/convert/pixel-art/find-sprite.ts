@@ -14,6 +14,8 @@ import { readSprite } from './read-sprite';
 export interface Sprite extends Layer {
   /** The bounding box without margins, in sprite pixels. */
   subject: Rect;
+  /** Set where the picture has other content outside `subject`, such as toolbars and captions. */
+  isInScreenshot?: boolean;
 }
 
 /** Picture pixels read around the content, so that its outer edges count too. */
@@ -87,5 +89,7 @@ export function* findEnlargedSprite(picture: Bitmap, thumbnail: Level, content: 
   if (sprite) return sprite;
   const block = yield* findLargestBlock(thumbnail);
   const share = (block.width * block.height) / (content.width * content.height);
-  return share > 0 && share <= MAX_BLOCK_SHARE ? yield* findSpriteIn(picture, thumbnail, block) : null;
+  if (share === 0 || share > MAX_BLOCK_SHARE) return null;
+  const blockSprite = yield* findSpriteIn(picture, thumbnail, block);
+  return blockSprite && { ...blockSprite, isInScreenshot: !fillsPicture(blockSprite, picture) };
 }

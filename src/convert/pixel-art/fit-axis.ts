@@ -1,6 +1,6 @@
 import type { Work } from '../../pattern/work';
 import { measureFit, type Fit } from './fit';
-import { getCellsWithin, MIN_PITCH, type Spacing } from './lattice';
+import { MIN_PITCH, type Spacing } from './lattice';
 import type { ScanLines } from './scan-lines';
 
 /** Scan lines that begin `start` pixels into a picture that is `size` pixels long on their axis. */
@@ -22,10 +22,8 @@ const REFINEMENT_MOVES = [
   { shift: 0, stretch: -1 },
 ];
 const NEGLIGIBLE_MISFIT = 0.003;
-/** In sprite pixels: how near to both edges of the picture a grid must end to be snapped to them. */
-const MAX_SNAP_DISTANCE = 0.4;
-/** Most enlargements fill their picture, so the snapped grid wins unless its misfit is higher by this much. */
-const SNAP_TOLERANCE = 0.01;
+/** Most enlargements fill their picture, so the snapped grid may fit slightly worse and still win. */
+const SNAP_MISFIT = { factor: 1.2, tolerance: 0.01 };
 
 export function* fitSpacing(lines: ScanLines, { pitch, offset }: Spacing): Work<AxisFit> {
   return { pitch, offset, ...(yield* measureFit(lines, { pitch, offset })) };
@@ -59,15 +57,9 @@ function* snapToWholePitch(lines: ScanLines, fit: AxisFit): Work<Spacing> {
 
 /** The spacing of `fit` in picture coordinates, snapped to fill the picture exactly if that fits as well. */
 export function* snapToPicture({ lines, start, size }: Axis, fit: AxisFit): Work<Spacing> {
-  const spacing = yield* snapToWholePitch(lines, fit);
-  const unsnapped = { pitch: spacing.pitch, offset: spacing.offset + start };
-  const cells = getCellsWithin(unsnapped, size);
-  const distance = Math.max(
-    Math.abs(cells.start),
-    Math.abs(cells.start + cells.count * spacing.pitch - size),
-  );
-  if (distance > MAX_SNAP_DISTANCE * fit.pitch + 0.5) return unsnapped;
-  const pitch = size / Math.min(cells.count, Math.floor(size / MIN_PITCH));
+  const pitch = size / Math.min(Math.round(size / fit.pitch), Math.floor(size / MIN_PITCH));
   const { misfit } = yield* measureFit(lines, { pitch, offset: -start });
-  return misfit <= fit.misfit + SNAP_TOLERANCE ? { pitch, offset: 0 } : unsnapped;
+  if (misfit <= SNAP_MISFIT.factor * fit.misfit + SNAP_MISFIT.tolerance) return { pitch, offset: 0 };
+  const spacing = yield* snapToWholePitch(lines, fit);
+  return { pitch: spacing.pitch, offset: spacing.offset + start };
 }

@@ -6,19 +6,20 @@ import type { View } from '../picture/view';
 
 /** A cell no wider than this, in pixels, takes the pixel under its centre. */
 const MAX_SINGLE_SAMPLE_SIDE = 1.5;
-/** A hair past the centre, so that a cell centred on a border always falls to the same side. */
-const CENTER = [0.5 + 1e-6];
-const SPREAD = [0.2, CENTER[0], 0.8];
+/** Slightly past the centre, so that a cell centred on a border always falls to the same side. */
+const CENTER_OFFSETS = [0.5 + 1e-6];
+const SPREAD_OFFSETS = [0.2, CENTER_OFFSETS[0], 0.8];
 
 /** The colour of most of the samples where there is one, and never a mixture. */
-function medianByLuma(samples: number[]): number {
-  const lumas = samples.map(getLuma);
+function getMedianByLuma(samples: number[]): number {
+  const lumas: number[] = [];
+  for (let i = 0; i < samples.length; i++) lumas.push(getLuma(samples[i]));
   const middle = samples.length >> 1;
   for (let i = 0; ; i++) {
-    let darker = 0;
+    let darkerCount = 0;
     for (let j = 0; j < lumas.length; j++)
-      if (lumas[j] < lumas[i] || (lumas[j] === lumas[i] && j < i)) darker++;
-    if (darker === middle) return samples[i];
+      if (lumas[j] < lumas[i] || (lumas[j] === lumas[i] && j < i)) darkerCount++;
+    if (darkerCount === middle) return samples[i];
   }
 }
 
@@ -27,18 +28,18 @@ export function* sampleCells({ bitmap, frame }: View): Work<Bitmap> {
   const { width, height, words } = bitmap;
   const { columns, rows } = frame;
   const cells = createBitmap(columns, rows);
-  const places = frame.width / columns <= MAX_SINGLE_SAMPLE_SIDE ? CENTER : SPREAD;
-  const count = places.length * places.length;
-  yield* inSteps(columns * rows, 5 * count, (cell) => {
+  const offsets = frame.width / columns <= MAX_SINGLE_SAMPLE_SIDE ? CENTER_OFFSETS : SPREAD_OFFSETS;
+  const count = offsets.length * offsets.length;
+  yield* inSteps(columns * rows, 16 * count, (cell) => {
     const samples: number[] = [];
-    for (let j = 0; j < places.length; j++) {
-      const y = Math.floor(frame.y + ((Math.floor(cell / columns) + places[j]) * frame.height) / rows);
-      for (let i = 0; i < places.length && y >= 0 && y < height; i++) {
-        const x = Math.floor(frame.x + (((cell % columns) + places[i]) * frame.width) / columns);
+    for (let j = 0; j < offsets.length; j++) {
+      const y = Math.floor(frame.y + ((Math.floor(cell / columns) + offsets[j]) * frame.height) / rows);
+      for (let i = 0; i < offsets.length && y >= 0 && y < height; i++) {
+        const x = Math.floor(frame.x + (((cell % columns) + offsets[i]) * frame.width) / columns);
         if (x >= 0 && x < width && isOpaque(words[y * width + x])) samples.push(words[y * width + x]);
       }
     }
-    if (2 * samples.length > count) cells.words[cell] = medianByLuma(samples) | (255 << 24);
+    if (2 * samples.length > count) cells.words[cell] = getMedianByLuma(samples) | (255 << 24);
   });
   return cells;
 }

@@ -47,12 +47,18 @@ export function* halveLines(lines: ScanLines): Work<ScanLines> {
   return { length, count, values };
 }
 
-/** The magnitude of the first and second differences at each position, over all the lines. */
+/** The magnitude of the first and second differences at each position, over all the lines, minus its mean. */
 export interface Profiles {
   /** Peaks where sprite pixels meet. */
   slope: Float64Array;
   /** Peaks at the centre of each sprite pixel in a smoothed enlargement. */
   curvature: Float64Array;
+}
+
+function subtractMean(signal: Float64Array): void {
+  let sum = 0;
+  for (let index = 0; index < signal.length; index++) sum += signal[index];
+  for (let index = 0; index < signal.length; index++) signal[index] -= sum / signal.length;
 }
 
 export function* computeProfiles({ length, count, values }: ScanLines): Work<Profiles> {
@@ -70,5 +76,7 @@ export function* computeProfiles({ length, count, values }: ScanLines): Work<Pro
     profiles.slope[previous + 1] = Math.sqrt(slope);
     profiles.curvature[previous + 1] = Math.sqrt(curvature);
   });
+  subtractMean(profiles.slope);
+  subtractMean(profiles.curvature);
   return profiles;
 }

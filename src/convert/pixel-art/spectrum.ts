@@ -40,28 +40,46 @@ function applyButterflies(real: Float64Array, imaginary: Float64Array, half: num
   }
 }
 
-function computeMean(signal: Float64Array): number {
-  return signal.reduce((sum, value) => sum + value, 0) / signal.length;
-}
-
-/** Entry `k` is the magnitude at the period `size / k`. `size` is a power of two that holds the signal. */
-export function* computeSpectrum(signal: Float64Array, size: number): Work<Float64Array> {
-  const real = new Float64Array(size);
-  const imaginary = new Float64Array(size);
-  const mean = computeMean(signal);
+function toBitReversedOrder(signal: Float64Array, size: number): Float64Array {
+  const output = new Float64Array(size);
   for (let index = 0, reversed = 0; index < signal.length; index++) {
-    real[reversed] = signal[index] - mean;
+    output[reversed] = signal[index];
     let bit = size >> 1;
     for (; reversed & bit; bit >>= 1) reversed ^= bit;
     reversed |= bit;
   }
-  yield* inSteps(31 - Math.clz32(size), 2 * size, (pass) => applyButterflies(real, imaginary, 1 << pass));
-  return real.map((value, k) => Math.sqrt(value * value + imaginary[k] * imaginary[k]));
+  return output;
 }
 
-/** The position of the first maximum of the component of `signal` with this `period`. */
+/** The magnitudes of the transform of the real input if `sign` is 1, and of the imaginary input if it is -1. */
+function extractMagnitudes(real: Float64Array, imaginary: Float64Array, sign: number): Float64Array {
+  const size = real.length;
+  const magnitudes = new Float64Array(size);
+  for (let bin = 1; bin <= size / 2; bin++) {
+    const a = real[bin] + sign * real[size - bin];
+    const b = imaginary[bin] - sign * imaginary[size - bin];
+    magnitudes[bin] = magnitudes[size - bin] = Math.sqrt(a * a + b * b) / 2;
+  }
+  return magnitudes;
+}
+
+/**
+ * The spectra of two real, zero-mean signals from one complex transform. Entry `k` of each is the magnitude at
+ * the period `size / k`. `size` is a power of two that holds the signals.
+ */
+export function* computeSpectra(
+  first: Float64Array,
+  second: Float64Array,
+  size: number,
+): Work<Float64Array[]> {
+  const real = toBitReversedOrder(first, size);
+  const imaginary = toBitReversedOrder(second, size);
+  yield* inSteps(31 - Math.clz32(size), 2 * size, (pass) => applyButterflies(real, imaginary, 1 << pass));
+  return [extractMagnitudes(real, imaginary, 1), extractMagnitudes(real, imaginary, -1)];
+}
+
+/** The position of the first maximum of the component of a zero-mean `signal` with this `period`. */
 export function findPhaseOffset(signal: Float64Array, period: number): number {
-  const mean = computeMean(signal);
   const cos = computeCosine(1 / period);
   const sin = computeSine(1 / period);
   let real = 0;
@@ -69,7 +87,7 @@ export function findPhaseOffset(signal: Float64Array, period: number): number {
   for (let index = signal.length - 1; index >= 0; index--) {
     const rotatedReal = real * cos - imaginary * sin;
     imaginary = real * sin + imaginary * cos;
-    real = rotatedReal + signal[index] - mean;
+    real = rotatedReal + signal[index];
   }
   const correlations = PHASORS.map((phasor) => real * phasor.cos + imaginary * phasor.sin);
   return (correlations.indexOf(Math.max(...correlations)) / PHASE_STEPS) * period;
