@@ -23,7 +23,8 @@ const LINE_SPACING = 44;
 const MIN_SAMPLES = { soft: 4, hard: 1 };
 
 function isRidge(word: number, before: number, after: number): boolean {
-  if (!isOpaque(before & after))
+  // Between equal sides a line may differ in hue alone. Between different ones, only luma rules out a blend.
+  if (!isOpaque(before & after) || getColorDistance(before, after) <= MAX_FLAT_DISTANCE)
     return Math.min(getColorDistance(word, before), getColorDistance(word, after)) > RIDGE_HEIGHT;
   const rise = getLuma(word) - getLuma(before);
   const fall = getLuma(word) - getLuma(after);

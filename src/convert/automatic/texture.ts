@@ -148,7 +148,7 @@ export function* measureTexture(bitmap: Bitmap, box: Rect): Work<Texture> {
     contrastShare: getShare(counts.edges, counts.changes),
     rampShare: getShare(counts.ramps, counts.edges),
     reversalShare: getShare(counts.reversals, counts.edges),
-    edgeVariationShare: getShare(counts.edgeVariation, counts.variation),
+    edgeVariationShare: 1 - getShare(counts.variation - counts.edgeVariation, counts.variation),
     repeatShare: getShare(counts.repeats, counts.opaque),
     grainShare: getShare(counts.grain, counts.interior),
     dominantToneShare: getShare(sumDominantTones(counts.lumaHistogram), counts.interior),
