@@ -1,5 +1,4 @@
-import { cpSync } from 'node:fs';
-import { copyCanvasKit, runExpoCli } from './web/expo';
+import { preparePublicDirectories, runExpoCli } from './web/expo';
 import { writeRoutePages, writeServiceWorker } from './web/make-offline';
 
 const TARGETS: Partial<Record<string, () => Promise<void> | void>> = {
@@ -20,14 +19,11 @@ const TARGETS: Partial<Record<string, () => Promise<void> | void>> = {
       'build/phones',
       ...(process.arch === 'x64' ? [] : ['--no-bytecode']),
     ),
-  'stand-ins'() {
-    cpSync('public', 'dev/public', { recursive: true });
-    runExpoCli('export', 'dev', '--platform', 'web', '--output-dir', 'dist');
-  },
+  'stand-ins': () => runExpoCli('export', '--platform', 'web', '--output-dir', 'dist', 'dev'),
 };
 
 async function buildTargets(names: string[]): Promise<void> {
-  copyCanvasKit();
+  preparePublicDirectories();
   for (const name of names) {
     const target = TARGETS[name];
     if (!target) throw new Error(`Choose from: ${Object.keys(TARGETS).join(', ')}.`);

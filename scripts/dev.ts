@@ -1,4 +1,4 @@
-import { copyCanvasKit, runExpoCli } from './web/expo';
+import { preparePublicDirectories, runExpoCli } from './web/expo';
 
-copyCanvasKit();
+preparePublicDirectories();
 runExpoCli('start', ...process.argv.slice(2));

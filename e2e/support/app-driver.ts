@@ -26,16 +26,23 @@ export class AppDriver {
     return this.getControl('application', /^Pattern grid/);
   }
 
+  get framedPicture(): Locator {
+    return this.getControl('img', /, in its frame$/);
+  }
+
   get previewSummary(): Locator {
-    return this.getControl('status', 'Preview');
+    // The summary stays visible, but is hidden from screen readers, while the Options sheet is open.
+    return this.page.getByRole('status', { name: 'Preview', exact: true, includeHidden: true });
   }
 
   get chartRows(): Locator {
     return this.getControl('list', 'Colour chart').getByRole('listitem');
   }
 
+  /** `name` matches the whole accessible name, or the title of a control that also has a subtitle. */
   getControl(role: Role, name: string | RegExp): Locator {
-    return this.page.getByRole(role, { name, exact: true }).last();
+    const withTitle = this.page.getByRole(role).filter({ has: this.page.getByText(name, { exact: true }) });
+    return this.page.getByRole(role, { name, exact: true }).or(withTitle).last();
   }
 
   getText(text: string | RegExp): Locator {
@@ -55,6 +62,30 @@ export class AppDriver {
   async tapDialogButton(dialogName: string | RegExp, name: string | RegExp): Promise<void> {
     await this.getControl('dialog', dialogName).waitFor();
     await this.tapButton(name);
+  }
+
+  async setSwitch(name: string, isOn: boolean): Promise<void> {
+    if ((await this.getControl('switch', name).isChecked()) !== isOn) await this.tapControl('switch', name);
+  }
+
+  async goBack(screenCount = 1): Promise<void> {
+    for (let count = 0; count < screenCount; count++) {
+      const previousPath = new URL(this.page.url()).pathname;
+      await this.tapButton('Back');
+      await this.page.waitForURL(({ pathname }) => pathname !== previousPath);
+    }
+  }
+
+  /** The app cancels `beforeunload` while a save is pending. */
+  async waitForAutosave(): Promise<void> {
+    await this.page.waitForFunction(() =>
+      window.dispatchEvent(new Event('beforeunload', { cancelable: true })),
+    );
+  }
+
+  async restart(): Promise<void> {
+    await this.waitForAutosave();
+    await this.page.reload();
   }
 
   async enterValue(label: string, value: string | number): Promise<void> {
@@ -126,6 +157,12 @@ export class AppDriver {
     await this.tapButton('Save');
     await this.enterValue('Name', name);
     await this.getText(`Saved “${name}”`).waitFor();
+  }
+
+  async openSavedTemplate(name: string): Promise<void> {
+    await this.tapButton('Saved');
+    await this.tapButton(new RegExp(`^${name} \\d+ × `));
+    await this.waitForGrid();
   }
 
   async exportTemplate(actionName: string | RegExp): Promise<TestFile> {

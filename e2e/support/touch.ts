@@ -1,7 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import type { CDPSession, Locator } from '@playwright/test';
 import { centerOf, type Point, type Rect } from '../../src/pattern/geometry';
 
 const MOVE_STEP_COUNT = 6;
+/** Holding still this long prevents a fling, during which Chromium would suppress the next tap. */
+const FLING_TIMEOUT_MS = 150;
 
 export async function getBounds(locator: Locator): Promise<Rect> {
   await locator.waitFor();
@@ -30,12 +33,18 @@ export class Touchscreen {
     await this.sendEvent('touchEnd', []);
   }
 
+  async tap(point: Point): Promise<void> {
+    await this.press(point);
+    await this.release();
+  }
+
   async drag(from: Point, to: Point, stepCount = MOVE_STEP_COUNT): Promise<void> {
     await this.press(from);
     for (let step = 1; step <= stepCount; step++) {
       const fraction = step / stepCount;
       await this.move({ x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction });
     }
+    await setTimeout(FLING_TIMEOUT_MS);
     await this.release();
   }
 

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { cpSync } from 'node:fs';
 
 const OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
@@ -15,7 +16,8 @@ export function runExpoCli(...args: string[]): void {
   runNode('expo/bin/cli', args, OFFLINE_ENV);
 }
 
-/** Copies `canvaskit.wasm` to `public/`, so that it is served from the app's own origin. */
-export function copyCanvasKit(): void {
+/** Copies `canvaskit.wasm` to `public/` and `dev/public/`, so that it is served from the app's own origin. */
+export function preparePublicDirectories(): void {
   runNode('@shopify/react-native-skia/scripts/setup-canvaskit.js', ['public'], {});
+  cpSync('public', 'dev/public', { recursive: true });
 }

@@ -106,4 +106,6 @@ export interface Device {
   pause(): Promise<void>;
   /** Returns the function that lets the screen sleep again. */
   keepAwake(): () => void;
+  /** Makes the platform ask before closing the app while `predicate` returns true. Browsers only. */
+  preventCloseWhile?(predicate: () => boolean): void;
 }

@@ -15,8 +15,9 @@ export const selectSession = createAppSelector(
     ({ template }) => (template.file === null ? template.current : null),
     ({ template }) => template.file && getRecordId(template.file),
   ],
-  (picture, recipe, lastTime, unsavedTemplate, savedTemplateId): Omit<Session, 'savedAt'> => ({
-    workspace: picture && recipe ? { pictureId: picture.id, pictureName: picture.name, recipe } : lastTime,
+  (picture, recipe, pendingRestore, unsavedTemplate, savedTemplateId): Omit<Session, 'savedAt'> => ({
+    workspace:
+      picture && recipe ? { pictureId: picture.id, pictureName: picture.name, recipe } : pendingRestore,
     unsavedTemplate,
     savedTemplateId,
   }),

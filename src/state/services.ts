@@ -19,6 +19,7 @@ export interface Services {
   sessions: RecordRepository<Session>;
   /** Serialises storage access, so that saves from one app instance never conflict. */
   enqueueStorageJob: EnqueueJob;
+  hasPendingStorageJobs: () => boolean;
   picture?: LoadedPicture;
   /** The Workspace picture's encoded bytes, kept because another tab may garbage-collect its file. */
   pictureFile?: { id: string; bytes: Uint8Array };
@@ -34,12 +35,14 @@ export interface Services {
 }
 
 export function createServices(device: Device): Services {
+  const storageQueue = createSerialQueue();
   return {
     device,
     templates: new RecordRepository(device.files, 'templates', templateRecord),
     palettes: new RecordRepository(device.files, 'palettes', paletteRecord),
     sessions: new RecordRepository(device.files, 'sessions', sessionRecord),
-    enqueueStorageJob: createSerialQueue(),
+    enqueueStorageJob: storageQueue.enqueueJob,
+    hasPendingStorageJobs: storageQueue.hasPendingJobs,
     unsavedPictures: new Map(),
   };
 }

@@ -3,6 +3,7 @@ import type { Device } from '../device/device';
 import { selectPersistedState, saveChanges } from './autosave';
 import { reducer, type Dispatch, type State, type Thunk } from './root';
 import { createServices } from './services';
+import { hasUnstoredChanges } from './unstored-changes';
 import { refreshPreview, selectPreviewInputs } from './workspace/preview';
 
 export type AppStore = Omit<Store<State>, 'dispatch'> & { dispatch: Dispatch };
@@ -35,5 +36,6 @@ export function makeStore(device: Device): AppStore {
   });
   dispatchOnChange(store, selectPreviewInputs, refreshPreview);
   dispatchOnChange(store, selectPersistedState, saveChanges);
+  device.preventCloseWhile?.(() => store.dispatch(hasUnstoredChanges()));
   return store;
 }

@@ -4,6 +4,11 @@ import fox from '../../assets/splash.png';
 
 export function BeadFox(): ReactNode {
   return (
-    <Image alt="" source={fox} contentFit="contain" style={{ width: 190, height: 190, flexShrink: 100 }} />
+    <Image
+      accessibilityLabel=""
+      source={fox}
+      contentFit="contain"
+      style={{ width: 190, height: 190, flexShrink: 100 }}
+    />
   );
 }

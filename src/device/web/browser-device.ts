@@ -41,4 +41,9 @@ export const browserDevice: Device = {
   region: getLocales()[0].regionCode,
   pause,
   keepAwake,
+  preventCloseWhile(predicate) {
+    addEventListener('beforeunload', (event) => {
+      if (predicate()) event.preventDefault();
+    });
+  },
 };

@@ -24,13 +24,7 @@ export function ColorsTab({ onLeave }: { onLeave?: () => void }): ReactNode {
         <DitherRows options={options} onChange={change} />
       </Group>
       <Group>
-        <LinkRow
-          icon="stock"
-          title="My stock"
-          label="My stock"
-          detail="Tick the colours that you have"
-          onPress={openStock}
-        />
+        <LinkRow icon="stock" title="My stock" detail="Tick the colours that you have" onPress={openStock} />
         <ToggleRow
           title="Use only colours that are present"
           value={options.onlyPresent}

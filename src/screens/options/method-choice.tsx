@@ -62,7 +62,7 @@ export function MethodChoice(): ReactNode {
             style={styles.method}
           >
             <Image
-              alt=""
+              accessibilityLabel=""
               source={thumbnails[method === 'automatic' && kind ? kind : method]}
               cachePolicy="none"
               contentFit="cover"

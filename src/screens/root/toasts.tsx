@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
+import { Button } from '../../ui/controls/button';
 import { DARK, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../ui/theme';
 import { useAppDispatch, useAppSelector } from '../shared/store-hooks';
 
@@ -15,14 +16,6 @@ const TOAST_STYLES = {
   style: { backgroundColor: DARK.control, borderRadius: RADIUS, padding: SPACE.m },
   titleStyle: { ...TYPE.strong, color: DARK.text, fontWeight: 'normal' },
   descriptionStyle: { ...TYPE.small, color: DARK.text },
-  actionButtonStyle: {
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    backgroundColor: DARK.accent,
-    borderRadius: RADIUS,
-    borderWidth: 0,
-  },
-  actionButtonTextStyle: { ...TYPE.strong, color: DARK.onAccent, fontWeight: 'normal' },
 } as const;
 
 export function Toasts(): ReactNode {
@@ -30,16 +23,16 @@ export function Toasts(): ReactNode {
   const notice = useAppSelector((state) => state.activity.notice);
   useEffect(() => {
     if (!notice) return;
-    const { tone, title, detail, button: offer } = notice;
+    const { tone, title, detail, button } = notice;
     const runButtonAction = (): void => {
-      if (offer) dispatch(offer.action);
+      if (button) dispatch(button.action);
       toast.dismiss(id);
     };
     const id = TOAST_BY_TONE[tone](title, {
       description: detail,
       duration: DURATION_MS[tone],
       important: tone === 'error',
-      action: offer && { label: offer.label, onClick: runButtonAction },
+      action: button && <Button tone="white" label={button.label} onPress={runButtonAction} />,
     });
   }, [dispatch, notice]);
   return (

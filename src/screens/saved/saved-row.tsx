@@ -22,7 +22,7 @@ function Thumbnail({ file }: { file: string }): ReactNode {
   useEffect(() => void dispatch(loadThumbnail(file)).then(setUri), [dispatch, file]);
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={uri}
       cachePolicy="none"
       contentFit="contain"

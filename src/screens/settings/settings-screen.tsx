@@ -41,21 +41,18 @@ export function SettingsScreen(): ReactNode {
           <LinkRow
             icon="colors"
             title="Palettes"
-            label="Palettes"
             detail="Edit, import, and record your stock"
             onPress={() => router.navigate('/palettes')}
           />
           <ListRow
             icon="backup"
             title="Back up"
-            label="Back up"
             detail="Templates, pictures and palettes in one file"
             onPress={() => dispatch(backUpLibrary())}
           />
           <ListRow
             icon="restore"
             title="Restore a backup"
-            label="Restore a backup"
             detail="Adds to what is here, and overwrites nothing"
             onPress={() => dispatch(restoreLibrary())}
           />

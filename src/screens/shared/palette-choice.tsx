@@ -43,7 +43,6 @@ export function PaletteList({ chosenId, onPress }: PaletteListProps): ReactNode 
     const checked = palette.id === chosenId;
     const content = {
       title: palette.name,
-      label: palette.name,
       detail: describePalette(palette),
       onPress: () => onPress(palette.id),
       children: <SwatchStrip colors={palette.colors} />,

@@ -57,7 +57,6 @@ export function ShoppingBasis({ template: { cells, material, paletteId } }: Temp
         <LinkRow
           icon="stock"
           title="My stock"
-          label="My stock"
           detail="What you have counted is taken off the list"
           onPress={() => openPaletteScreen('/stock', palette.id)}
         />

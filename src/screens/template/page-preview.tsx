@@ -40,7 +40,7 @@ export function PagePreview({ template }: TemplateProps): ReactNode {
     <Column style={{ height: height + TOUCH_TARGET, alignItems: 'center' }}>
       {drawn.uri ? (
         <Image
-          alt="Preview of the page"
+          accessibilityLabel="Preview of the page"
           source={drawn.uri}
           cachePolicy="none"
           contentFit="contain"

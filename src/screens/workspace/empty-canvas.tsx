@@ -14,11 +14,7 @@ export function EmptyCanvas(): ReactNode {
   if (useAppSelector((state) => state.workspace.pendingRestore !== null)) return null;
   return (
     <Column grow gap="s" pad="m" style={styles.column}>
-      <Touchable
-        label="Tap to choose a picture"
-        onPress={() => dispatch(choosePicture())}
-        style={styles.canvas}
-      >
+      <Touchable onPress={() => dispatch(choosePicture())} style={styles.canvas}>
         <BeadFox />
         <Text variant="title" centered>
           Tap to choose a picture

@@ -38,7 +38,7 @@ export function FramedPicture({ size, orientation, crop, frame }: FramedPictureP
     <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, view, placement]}>
       {uri !== null && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={uri}
           contentFit="fill"
           cachePolicy="none"

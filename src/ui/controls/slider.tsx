@@ -1,6 +1,6 @@
 import { useId, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { clamp, type Range } from '../../pattern/geometry';
 import { bindArrowKeys, getKeyboardProps } from '../input/keys';
@@ -35,8 +35,8 @@ export function Slider({ label, value, range, onChange, track }: SliderProps): R
   const position = `${(100 * (clamp(value, range) - range.min)) / span}%` as const;
 
   const stepValue = (delta: number): unknown => onChange(clamp(value + delta, range));
-  const moveThumb = ({ x }: { x: number }): void => {
-    if (!size) return;
+  const moveThumb = ({ x, pointerType }: { x: number; pointerType: PointerType }): void => {
+    if (!size || pointerType === PointerType.KEY) return;
     const next = clamp(
       Math.round(range.min + (span * (x - THUMB_SIZE / 2)) / (size.width - THUMB_SIZE)),
       range,

@@ -44,7 +44,6 @@ export function ToggleRow({ value, onChange, ...text }: ToggleRowProps): ReactNo
   return (
     <ListRow
       {...text}
-      label={text.title}
       role="switch"
       checked={value}
       trailing={<SwitchMark on={value} />}

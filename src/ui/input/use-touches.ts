@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture, type TouchData } from 'react-native-gesture-handler';
+import { Gesture, PointerType, type ComposedGesture, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '../../pattern/geometry';
@@ -28,6 +28,8 @@ interface TouchSummary extends Point {
 }
 
 const TAP_SLOP = 6;
+/** On the web, gesture-handler reports Space and Enter as a touch at the centre of the view. */
+const KEYBOARD_POINTER = PointerType.KEY;
 
 function summarizeTouches(touches: TouchData[]): TouchSummary {
   'worklet';
@@ -58,7 +60,8 @@ export function useTouches({
   };
 
   const touches = Gesture.Pan()
-    .onTouchesDown(({ allTouches }) => {
+    .onTouchesDown(({ allTouches, pointerType }) => {
+      if (pointerType === KEYBOARD_POINTER) return;
       lastTouches.set(summarizeTouches(allTouches));
       if (allTouches.length > 1) {
         stroke('cancel');

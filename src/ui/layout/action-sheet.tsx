@@ -21,7 +21,6 @@ export function ActionSheet({
     <ListRow
       key={action.title}
       {...action}
-      label={action.title}
       onPress={() => {
         onClose();
         run();

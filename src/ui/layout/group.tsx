@@ -65,7 +65,6 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'labe
   /** Separate controls, rendered outside the pressable area. */
   accessory?: ReactNode;
   children?: ReactNode;
-  label?: string;
 }
 
 export function ListRow({

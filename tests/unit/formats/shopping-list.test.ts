@@ -25,9 +25,9 @@ function csvWithFirstColor(code: string, name: string): string {
 test('the CSV has a row for each colour, less the stock', () => {
   expect(writeShoppingCsv(BEADS, shoppingList(BEADS, STOCK)).split('\r\n')).toEqual([
     'Code,Name,Hex,Count,In stock,To buy,Bags (estimate)',
-    '01,White (H01),#E5ECF1,1800,,1800,2',
-    '02,Cream (H02),#E4E4C5,140,100,40,1',
-    '03,Yellow (H03),#E9C704,60,100,0,0',
+    '01,White,#E5ECF1,1800,,1800,2',
+    '02,Cream,#E4E4C5,140,100,40,1',
+    '03,Yellow,#E9C704,60,100,0,0',
     '',
   ]);
 });
@@ -45,9 +45,9 @@ test('the text says what to buy, and that bags are estimates', () => {
   expect(writeShoppingText(BEADS, shoppingList(BEADS, STOCK))).toBe(`Shopping list for Fox
 Hama Midi
 
-01 White (H01): 2 bags (1,800 beads)
-02 Cream (H02): 1 bag (40 beads), on top of 100 in stock
-03 Yellow (H03): in stock (60 needed)
+01 White: 2 bags (1,800 beads)
+02 Cream: 1 bag (40 beads), on top of 100 in stock
+03 Yellow: in stock (60 needed)
 
 To buy: 3 bags (1,840 beads)
 Bags are estimates, at 1,000 beads a bag.
