@@ -11,7 +11,9 @@ const MAX_COLORS = 40;
 const MAX_FLAT_DISTANCE = 9;
 /** How much darker or lighter than both sides the middle of a thin line is. */
 const RIDGE_HEIGHT = 36;
-const NEIGHBOR_OFFSET = 2;
+const FLAT_OFFSET = 2;
+/** The larger offset reaches past both sides of any line that is too narrow to count as flat. */
+const RIDGE_OFFSETS = [2, 4];
 /** Colours closer than this are merged. */
 const FILL_SPACING = { soft: 17, hard: 8 };
 const GRADIENT_SPACING_FACTOR = 1.8;
@@ -22,7 +24,10 @@ const SPACING_GROWTH = 1.3;
 const LINE_SPACING = 44;
 const MIN_SAMPLES = { soft: 4, hard: 1 };
 
-function isRidge(word: number, before: number, after: number): boolean {
+function isRidge(words: Int32Array, index: number, stride: number): boolean {
+  const word = words[index];
+  const before = words[index - stride] ?? word;
+  const after = words[index + stride] ?? word;
   // Between equal sides a line may differ in hue alone. Between different ones, only luma rules out a blend.
   if (!isOpaque(before & after) || getColorDistance(before, after) <= MAX_FLAT_DISTANCE)
     return Math.min(getColorDistance(word, before), getColorDistance(word, after)) > RIDGE_HEIGHT;
@@ -31,7 +36,10 @@ function isRidge(word: number, before: number, after: number): boolean {
   return Math.min(rise, fall) > RIDGE_HEIGHT || Math.max(rise, fall) < -RIDGE_HEIGHT;
 }
 
-function isFlat(word: number, before: number, after: number): boolean {
+function isFlat(words: Int32Array, index: number, stride: number): boolean {
+  const word = words[index];
+  const before = words[index - stride] ?? word;
+  const after = words[index + stride] ?? word;
   return (
     (word === before && word === after) ||
     (getColorDistance(word, before) <= MAX_FLAT_DISTANCE &&
@@ -43,17 +51,16 @@ function isFlat(word: number, before: number, after: number): boolean {
 function* sampleShades({ width, words }: Bitmap, edges: EdgeMode): Work<{ fills: Shade[]; lines: Shade[] }> {
   const fills = new ColorHistogram();
   const lines = new ColorHistogram();
+  const ridgeStrides = RIDGE_OFFSETS.flatMap((offset) => [offset, offset * width]);
   const sampleCount = Math.min(words.length, MAX_SAMPLES);
   yield* inSteps(sampleCount, 40, (sample) => {
     const index = getSamplePosition(sample, sampleCount, words.length);
     const word = words[index];
     if (!isOpaque(word)) return;
-    const left = words[index - NEIGHBOR_OFFSET] ?? word;
-    const right = words[index + NEIGHBOR_OFFSET] ?? word;
-    const above = words[index - NEIGHBOR_OFFSET * width] ?? word;
-    const below = words[index + NEIGHBOR_OFFSET * width] ?? word;
-    if (edges === 'hard' || (isFlat(word, left, right) && isFlat(word, above, below))) fills.add(word);
-    else if (isRidge(word, left, right) || isRidge(word, above, below)) lines.add(word);
+    const isFill =
+      edges === 'hard' || (isFlat(words, index, FLAT_OFFSET) && isFlat(words, index, FLAT_OFFSET * width));
+    if (isFill) fills.add(word);
+    else if (ridgeStrides.some((stride) => isRidge(words, index, stride))) lines.add(word);
   });
   const isCommon = ({ count }: Shade): boolean => count >= MIN_SAMPLES[edges];
   return { fills: fills.getShades().filter(isCommon), lines: lines.getShades().filter(isCommon) };
