@@ -30,7 +30,12 @@ function createProject(platform) {
     displayName: platform,
     haste,
     moduleFileExtensions,
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro follows this entry point's "react-native" field to the source. The compiled file lacks worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     roots: ['<rootDir>/tests/native'],
     testMatch: ['**/*.test.ts?(x)', `**/*.test.${platform}.ts?(x)`],
     transform: { ...assetTransforms, '\\.(m?js|jsx|tsx?)$': ['babel-jest', babelOptions] },

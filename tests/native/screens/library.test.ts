@@ -1,7 +1,8 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createIncomingFile } from '../../support/test-device';
-import { pressButtons, pressControl } from '../support/interactions';
+import { pressButtons, pressControl, typeText } from '../support/interactions';
 import { renderApp, renderTemplate } from '../support/render-app';
 
 describe('Saved templates', () => {
@@ -20,9 +21,25 @@ describe('Saved templates', () => {
     await pressButtons('More for Halves', 'Delete', 'Delete');
     expect(screen.getByText('No saved templates yet')).toBeVisible();
   });
+
+  it('starts a blank template with a size whose field still has focus', async () => {
+    await renderApp({ initialUrl: '/saved' });
+    await pressButtons('Start blank');
+    await typeText('Columns', '40');
+    await pressButtons('Start drawing');
+    expect(screen.getByLabelText('Pattern grid, 40 by 29, in dots')).toBeVisible();
+  });
 });
 
 describe('Palettes', () => {
+  it('dismisses the keyboard, which would cover the colour editor', async () => {
+    await renderApp({ initialUrl: '/palette?id=hama-midi' });
+    await typeText('Search colours', 'White');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await pressButtons(/01 White/);
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   it('imports a file from the document picker', async () => {
     const { device } = await renderApp({ initialUrl: '/palettes' });
     device.setPickedDocument(createIncomingFile('Mono.hex', '000000\nFFFFFF\n'));

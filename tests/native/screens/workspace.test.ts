@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButtons, pressControl, submitText } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
@@ -57,6 +57,16 @@ describe('Options', () => {
     await pressButtons('Try a sample', 'Options');
     await pressControl('tab', tab);
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it('lets a screen reader adjust the slider', async () => {
+    await renderApp();
+    await pressButtons('Options');
+    const slider = screen.getByLabelText('Columns slider');
+    // iOS derives the Adjustable trait from this value, and not from `role="slider"`.
+    expect(slider).toHaveProp('accessibilityRole', 'adjustable');
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(screen.getByLabelText('Columns')).toHaveDisplayValue('64');
   });
 
   it('is shown beside the canvas on a tablet', async () => {
