@@ -14,7 +14,5 @@ function findNonWorklets(closure: object): string[] {
 
 // A browser has one thread, so a missing 'worklet' directive fails only on a phone.
 it('calls only worklets on the UI thread', () => {
-  expect(findNonWorklets({ drawGrid, moveViewport, limitZoomFactor, withinReach })).toEqual(
-    [],
-  );
+  expect(findNonWorklets({ drawGrid, moveViewport, limitZoomFactor, withinReach })).toEqual([]);
 });

@@ -10,7 +10,7 @@ let createdFileCount = 0;
 export function createTemporaryFile(name: string): File {
   const directory = new Directory(Paths.cache, APP_DIRECTORY, `${Date.now()}-${createdFileCount++}`);
   directory.create({ intermediates: true });
-  // `new File(directory, name)` leaves "[", "]" and "^" unescaped, and Android's `URI.create` throws on them.
+  // `new File(directory, name)` leaves square brackets unescaped, and Android's `URI.create` throws on them.
   const file = new File(`${directory.uri.replace(/\/$/, '')}/${encodeURIComponent(name)}`);
   file.create();
   return file;
