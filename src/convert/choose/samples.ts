@@ -13,7 +13,7 @@ interface Cluster {
   saliency: number;
 }
 
-const MAX_SAMPLE_COUNT = 160;
+const MAX_SAMPLE_COUNT = 128;
 const INITIAL_SPACING = 5;
 const SPACING_GROWTH = 1.25;
 /** Gives a small face its own inks under a low colour limit. */

@@ -1,8 +1,8 @@
 import type { Work } from '../../pattern/work';
 import { creeping, inSteps } from '../picture/in-steps';
 
-/** Converts a cost to the unit of `inSteps` so that a batch takes about 2.5 ms, leaving time for garbage collection. */
-const STEPS_PER_MICROSECOND = 16;
+/** Converts a cost to the unit of `inSteps` so that a batch takes about 2 ms, leaving time for garbage collection. */
+const STEPS_PER_MICROSECOND = 20;
 /** The yield count at which `estimateProgress` reports 0.5. */
 const TYPICAL_YIELD_COUNT = 30;
 

@@ -41,7 +41,7 @@ export function createInkSearch(inks: readonly Ink[], maxCount: number): InkSear
 
 /** The approximate duration of `findNearestInks` on Hermes. */
 export function estimateSearchMicroseconds({ inks, maxCount }: InkSearch): number {
-  return 0.1 * inks.length + maxCount;
+  return 0.2 * inks.length + 1.5 * maxCount;
 }
 
 /** The index of the first of the lightness-sorted `inks` that is at least as light as `lightness`. */

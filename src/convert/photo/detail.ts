@@ -20,14 +20,18 @@ function writeResidualRow(grid: Grid, { data, width }: Pixels, y: number, lightn
   const { errors } = grid;
   const { targets, targetIndices } = grid.context;
   const startIndex = getGridIndex(grid, 0, y);
+  // Reusing `rgb` and inlining `getScaledDifference` saves two allocations per cell.
+  const rgb = { r: 0, g: 0, b: 0 };
   for (let cell = y * width, end = cell + width, index = startIndex; cell < end; cell++, index++) {
     const targetIndex = targetIndices[cell];
     if (targetIndex === EMPTY) continue;
     const { source, scale, pinnedInk } = targets[targetIndex];
-    const lab = toLab({ r: data[cell * 4], g: data[cell * 4 + 1], b: data[cell * 4 + 2] });
+    rgb.r = data[cell * 4];
+    rgb.g = data[cell * 4 + 1];
+    rgb.b = data[cell * 4 + 2];
+    const lab = toLab(rgb);
     lightness[index] = lab.l;
     if (pinnedInk) continue;
-    // `getScaledDifference`, inlined to avoid an allocation per cell.
     const deltaA = source.a - lab.a;
     const deltaB = source.b - lab.b;
     errors[index * 3] = scale.ll * (source.l - lab.l);

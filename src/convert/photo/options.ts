@@ -1,5 +1,13 @@
 import type { Lab } from '../../pattern/lab';
-import { estimateSearchMicroseconds, findAllowedInks, violatesRule, type InkSearch } from '../match/matches';
+import type { Work } from '../../pattern/work';
+import { mapInBatches } from '../match/batches';
+import {
+  createInkSearch,
+  estimateSearchMicroseconds,
+  findAllowedInks,
+  violatesRule,
+  type InkSearch,
+} from '../match/matches';
 import { getSquaredDifference } from '../match/metric';
 import type { Ink } from '../match/rules';
 import { getMeanSaliency, type Target } from '../match/targets';
@@ -20,6 +28,8 @@ const NEAR_ERROR_OFFSET = 25;
 const CHROMATIC_SPECKLE_WEIGHT = 0.2;
 /** Dithering is more objectionable on faces than elsewhere. */
 const SKIN_NEAR_WEIGHT = 2.5;
+/** Targets up to this size are numerous and rarely use a distant ink, so they get half as many options. */
+const MAX_SMALL_TARGET_CELL_COUNT = 2;
 
 /** The weight of single-cell error for `target`, about 1. */
 export function getCellWeight(target: Target): number {
@@ -51,4 +61,17 @@ export function findOptions(target: Target, search: InkSearch, weights: Weights)
 /** The approximate duration of `findOptions` on Hermes. */
 export function estimateOptionsMicroseconds(search: InkSearch): number {
   return estimateSearchMicroseconds(search) + 1.5 * search.maxCount;
+}
+
+/** The options per target index. */
+export function findAllOptions(
+  targets: readonly Target[],
+  inks: readonly Ink[],
+  weights: Weights,
+): Work<InkOption[][]> {
+  const fullSearch = createInkSearch(inks, weights.optionCount);
+  const shortSearch = createInkSearch(inks, Math.ceil(weights.optionCount / 2));
+  return mapInBatches(targets, estimateOptionsMicroseconds(fullSearch), (target) =>
+    findOptions(target, target.cellCount <= MAX_SMALL_TARGET_CELL_COUNT ? shortSearch : fullSearch, weights),
+  );
 }

@@ -2,14 +2,12 @@ import type { Pixels } from '../../pattern/geometry';
 import { stage, type Work } from '../../pattern/work';
 import { chooseInks } from '../choose/choose-inks';
 import type { Inks } from '../inks';
-import { mapInBatches } from '../match/batches';
 import { buildHistogram, COARSE_BIN_MASK } from '../match/histogram';
-import { createInkSearch } from '../match/matches';
 import { createMatchContext } from '../match/targets';
 import { sumExcess } from '../stock';
 import { initializeDetail } from './detail';
 import { createGrid, extractCells } from './grid';
-import { estimateOptionsMicroseconds, findOptions } from './options';
+import { findAllOptions } from './options';
 import { fillDithered, fillUndithered, replaceRareInks } from './refine';
 import type { SweepParameters } from './sweep';
 import { getWeights } from './weights';
@@ -22,14 +20,7 @@ export function* photo(averaged: Pixels, inks: Inks): Work<Int16Array> {
   const histogram = yield* stage(0, 0.05, buildHistogram(averaged, COARSE_BIN_MASK));
   const context = yield* stage(0.05, 0.1, createMatchContext(histogram, inks));
   const chosen = yield* stage(0.1, 0.25, chooseInks(context, inks));
-  const search = createInkSearch(chosen, weights.optionCount);
-  const options = yield* stage(
-    0.25,
-    0.35,
-    mapInBatches(context.targets, estimateOptionsMicroseconds(search), (target) =>
-      findOptions(target, search, weights),
-    ),
-  );
+  const options = yield* stage(0.25, 0.35, findAllOptions(context.targets, chosen, weights));
 
   const grid = createGrid(averaged, context);
   const parameters: SweepParameters = {

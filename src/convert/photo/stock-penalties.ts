@@ -84,7 +84,7 @@ export function* fillWithStockPenalties(
     };
     grid.dirtyFlags.fill(1);
     // Rows are visited out of order so that penalty changes do not accumulate from top to bottom.
-    yield* runInBatches(height, width * SWEEP_MICROSECONDS_PER_CELL + inks.length, (step) => {
+    yield* runInBatches(height, 2 * width * SWEEP_MICROSECONDS_PER_CELL + inks.length, (step) => {
       if (isConverged(sweep)) return;
       updatePenalties(constraints, grid);
       sweepRow(grid, (step * ROW_STEP) % height, parameters);

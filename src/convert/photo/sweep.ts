@@ -66,12 +66,11 @@ function findBestOption(
   return minCost < currentCost ? best : current;
 }
 
-function markNeighborhoodDirty({ dirtyFlags, stride }: Grid, index: number): void {
-  for (let rowCenter = index - stride; rowCenter <= index + stride; rowCenter += stride) {
-    dirtyFlags[rowCenter - 1] = 1;
-    dirtyFlags[rowCenter] = 1;
-    dirtyFlags[rowCenter + 1] = 1;
-  }
+function markEdgeNeighborsDirty({ dirtyFlags, stride }: Grid, index: number): void {
+  dirtyFlags[index - stride] = 1;
+  dirtyFlags[index - 1] = 1;
+  dirtyFlags[index + 1] = 1;
+  dirtyFlags[index + stride] = 1;
 }
 
 /** Direct binary search, generalised to colour: assigns each dirty cell of row `y` its best option. */
@@ -95,7 +94,7 @@ export function sweepRow(grid: Grid, y: number, parameters: SweepParameters): vo
     // The initial sweep leaves every cell dirty, because it decides before the later cells are assigned.
     if (isolationPenalty === 0) continue;
     const isIsolated = !hasNeighborWithInk(inkIndices, stride, index, best.inkIndex);
-    if (hasChanged || isIsolated) markNeighborhoodDirty(grid, index);
+    if (hasChanged || isIsolated) markEdgeNeighborsDirty(grid, index);
     dirtyFlags[index] = isIsolated ? 1 : 0;
   }
 }
