@@ -11,8 +11,13 @@ const SPRITE = {
   minEdgeShare: 0.06,
   maxGrainShare: 0.35,
 };
-/** A photo saved with few colours. The ordered dithering of pixel art repeats more. */
-const ERROR_DIFFUSION = { minReversalShare: 0.2, maxRepeatShare: 0.62 };
+/** A photo saved with few colours. Thin lines and ordered dithering also reverse, but are more regular. */
+const ERROR_DIFFUSION = {
+  minReversalShare: 0.2,
+  maxRepeatShare: 0.62,
+  minGrainShare: 0.14,
+  minRampShare: 0.2,
+};
 
 /** Weights of a logistic regression that separates rendered clip art from photos. */
 const ARTWORK_WEIGHTS = {
@@ -22,12 +27,18 @@ const ARTWORK_WEIGHTS = {
   hasMargins: 3.1,
 };
 const MIN_ARTWORK_SCORE = 9.9;
-/** Thin lines reverse like dithering, but have less grain than this. */
-const MIN_DITHERED_GRAIN_SHARE = 0.14;
 
-function isErrorDiffused({ reversalShare, repeatShare, hasMargins }: Texture): boolean {
+function isErrorDiffused({
+  reversalShare,
+  repeatShare,
+  grainShare,
+  rampShare,
+  hasMargins,
+}: Texture): boolean {
   return (
     !hasMargins &&
+    grainShare >= ERROR_DIFFUSION.minGrainShare &&
+    rampShare >= ERROR_DIFFUSION.minRampShare &&
     reversalShare > ERROR_DIFFUSION.minReversalShare &&
     repeatShare < ERROR_DIFFUSION.maxRepeatShare
   );
@@ -67,8 +78,5 @@ export function isArtworkTexture(texture: Texture): boolean {
     ARTWORK_WEIGHTS.grainShare * texture.grainShare +
     ARTWORK_WEIGHTS.dominantToneShare * texture.dominantToneShare +
     (texture.hasMargins ? ARTWORK_WEIGHTS.hasMargins : 0);
-  return (
-    score >= MIN_ARTWORK_SCORE &&
-    !(texture.grainShare >= MIN_DITHERED_GRAIN_SHARE && isErrorDiffused(texture))
-  );
+  return score >= MIN_ARTWORK_SCORE && !isErrorDiffused(texture);
 }

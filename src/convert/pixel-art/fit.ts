@@ -16,7 +16,7 @@ const MAX_POSITIONS = 320;
 /** A pixel centred within `radius` of a cell boundary may take either side or mix both, depending on the enlarger. */
 const BOUNDARY = { radius: 0.3, weight: 0.25 };
 /** Squared error added to each sample, so that faint or empty lines do not fit every spacing. */
-const ERROR_FLOOR = 0.05;
+const ERROR_FLOOR = 0.8;
 /** Cubic interpolation reads two sprite pixels past each end. */
 const PADDING = 2;
 

@@ -1,7 +1,6 @@
 import { clamp, type Range, type Rect } from '../../pattern/geometry';
 import type { Work } from '../../pattern/work';
 import type { Bitmap } from '../picture/bitmap';
-import { getLuma } from '../picture/color-distance';
 import { inSteps } from '../picture/in-steps';
 import { getSamplePosition } from '../picture/sample-position';
 
@@ -9,13 +8,14 @@ import { getSamplePosition } from '../picture/sample-position';
 export interface ScanLines {
   length: number;
   count: number;
-  values: Float32Array;
+  /** In quarters of a luma level. Integers are much faster than floats until a JIT has compiled the loops. */
+  values: Int16Array;
 }
 
 const SAMPLES_PER_AXIS = 50_000;
 const LINE_COUNT: Range = { min: 24, max: 64 };
 /** Brighter than white, so that the edge of a sprite shows whatever its colour. */
-const TRANSPARENT_BRIGHTNESS = 320;
+const TRANSPARENT_LUMA = 4 * 320;
 
 export function* readScanLines({ width, words }: Bitmap, box: Rect, axis: 'x' | 'y'): Work<ScanLines> {
   const [length, availableLines, pixelStride, lineStride] =
@@ -25,11 +25,12 @@ export function* readScanLines({ width, words }: Bitmap, box: Rect, axis: 'x' | 
     { length: count },
     (_, line) => box.y * width + box.x + getSamplePosition(line, count, availableLines) * lineStride,
   );
-  const values = new Float32Array(length * count);
+  const values = new Int16Array(length * count);
   yield* inSteps(length, 3 * count, (position) => {
     for (let line = 0; line < count; line++) {
       const word = words[starts[line] + position * pixelStride];
-      values[position * count + line] = ((getLuma(word) - TRANSPARENT_BRIGHTNESS) * (word >>> 24)) / 255;
+      const luma = (77 * (word & 255) + 150 * ((word >> 8) & 255) + 29 * ((word >> 16) & 255)) >> 6;
+      values[position * count + line] = ((luma - TRANSPARENT_LUMA) * (word >>> 24)) >> 8;
     }
   });
   return { length, count, values };
@@ -38,10 +39,10 @@ export function* readScanLines({ width, words }: Bitmap, box: Rect, axis: 'x' | 
 export function* halveLines(lines: ScanLines): Work<ScanLines> {
   const { count, values: source } = lines;
   const length = lines.length >> 1;
-  const values = new Float32Array(length * count);
+  const values = new Int16Array(length * count);
   yield* inSteps(length, count, (position) => {
     for (let line = 0, from = 2 * position * count; line < count; line++, from++) {
-      values[position * count + line] = (source[from] + source[from + count]) / 2;
+      values[position * count + line] = (source[from] + source[from + count]) >> 1;
     }
   });
   return { length, count, values };
@@ -50,19 +51,20 @@ export function* halveLines(lines: ScanLines): Work<ScanLines> {
 /** The magnitude of the first and second differences at each position, over all the lines, minus its mean. */
 export interface Profiles {
   /** Peaks where sprite pixels meet. */
-  slope: Float64Array;
+  slope: Int32Array;
   /** Peaks at the centre of each sprite pixel in a smoothed enlargement. */
-  curvature: Float64Array;
+  curvature: Int32Array;
 }
 
-function subtractMean(signal: Float64Array): void {
+function subtractMean(signal: Int32Array): void {
   let sum = 0;
   for (let index = 0; index < signal.length; index++) sum += signal[index];
-  for (let index = 0; index < signal.length; index++) signal[index] -= sum / signal.length;
+  const mean = Math.round(sum / signal.length);
+  for (let index = 0; index < signal.length; index++) signal[index] -= mean;
 }
 
 export function* computeProfiles({ length, count, values }: ScanLines): Work<Profiles> {
-  const profiles = { slope: new Float64Array(length), curvature: new Float64Array(length) };
+  const profiles = { slope: new Int32Array(length), curvature: new Int32Array(length) };
   yield* inSteps(length - 2, 2 * count, (previous) => {
     let slope = 0;
     let curvature = 0;

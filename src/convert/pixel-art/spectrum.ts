@@ -40,7 +40,7 @@ function applyButterflies(real: Float64Array, imaginary: Float64Array, half: num
   }
 }
 
-function toBitReversedOrder(signal: Float64Array, size: number): Float64Array {
+function toBitReversedOrder(signal: Int32Array, size: number): Float64Array {
   const output = new Float64Array(size);
   for (let index = 0, reversed = 0; index < signal.length; index++) {
     output[reversed] = signal[index];
@@ -67,11 +67,7 @@ function extractMagnitudes(real: Float64Array, imaginary: Float64Array, sign: nu
  * The spectra of two real, zero-mean signals from one complex transform. Entry `k` of each is the magnitude at
  * the period `size / k`. `size` is a power of two that holds the signals.
  */
-export function* computeSpectra(
-  first: Float64Array,
-  second: Float64Array,
-  size: number,
-): Work<Float64Array[]> {
+export function* computeSpectra(first: Int32Array, second: Int32Array, size: number): Work<Float64Array[]> {
   const real = toBitReversedOrder(first, size);
   const imaginary = toBitReversedOrder(second, size);
   yield* inSteps(31 - Math.clz32(size), 2 * size, (pass) => applyButterflies(real, imaginary, 1 << pass));
@@ -79,7 +75,7 @@ export function* computeSpectra(
 }
 
 /** The position of the first maximum of the component of a zero-mean `signal` with this `period`. */
-export function findPhaseOffset(signal: Float64Array, period: number): number {
+export function findPhaseOffset(signal: Int32Array, period: number): number {
   const cos = computeCosine(1 / period);
   const sin = computeSine(1 / period);
   let real = 0;
