@@ -19,7 +19,7 @@ const SUMS_PER_CELL = 4;
 /** The most pixels whose red and blue can be summed side by side in one signed integer. */
 const MAX_PACKED_RUN = 128;
 
-function spansAlong(start: number, length: number, cells: number, extent: number): Span[] {
+function computeSpans(start: number, length: number, cells: number, extent: number): Span[] {
   const spans: Span[] = [];
   for (let cell = 0; cell < cells; cell++) {
     const from = Math.max(0, start + (cell * length) / cells);
@@ -45,28 +45,28 @@ function addSpan(words: Int32Array, rowStart: number, span: Span, weight: number
   let alpha = firstAlpha + lastAlpha;
   for (let index = rowStart + span.first + 1; index < end;) {
     const stop = end - index > MAX_PACKED_RUN ? index + MAX_PACKED_RUN : end;
-    let opaque = stop - index;
+    let opaqueCount = stop - index;
     let redBlue = 0;
     let green = 0;
     for (; index < stop; index++) {
       const word = words[index];
-      const own = word >>> 24;
-      if (own === 255) {
+      const pixelAlpha = word >>> 24;
+      if (pixelAlpha === 255) {
         redBlue += word & 0xff00ff;
         green += word & 0xff00;
         continue;
       }
-      opaque--;
-      if (own === 0) continue;
-      r += (word & 255) * own;
-      g += ((word >> 8) & 255) * own;
-      b += ((word >> 16) & 255) * own;
-      alpha += own;
+      opaqueCount--;
+      if (pixelAlpha === 0) continue;
+      r += (word & 255) * pixelAlpha;
+      g += ((word >> 8) & 255) * pixelAlpha;
+      b += ((word >> 16) & 255) * pixelAlpha;
+      alpha += pixelAlpha;
     }
     r += (redBlue & 0xffff) * 255;
     g += (green >> 8) * 255;
     b += (redBlue >> 16) * 255;
-    alpha += opaque * 255;
+    alpha += opaqueCount * 255;
   }
   const to = span.cell * SUMS_PER_CELL;
   sums[to] += r * weight;
@@ -75,7 +75,7 @@ function addSpan(words: Int32Array, rowStart: number, span: Span, weight: number
   sums[to + 3] += alpha * weight;
 }
 
-function shareOf(pixel: number, span: Span): number {
+function getCoverage(pixel: number, span: Span): number {
   if (pixel === span.first) return span.firstShare;
   return pixel === span.last ? span.lastShare : 1;
 }
@@ -84,19 +84,19 @@ function shareOf(pixel: number, span: Span): number {
 export function* boxAverage({ bitmap, frame, extent }: View): Work<Bitmap> {
   const { columns, rows } = frame;
   const averaged = createBitmap(columns, rows);
-  const across = spansAlong(frame.x, frame.width, columns, extent.width);
+  const columnSpans = computeSpans(frame.x, frame.width, columns, extent.width);
   const cellArea = (frame.width / columns) * (frame.height / rows);
   const lineCost = Math.min(frame.width, bitmap.width) + 8 * columns;
   const sums = new Float64Array(columns * SUMS_PER_CELL);
-  for (const down of spansAlong(frame.y, frame.height, rows, extent.height)) {
+  for (const rowSpan of computeSpans(frame.y, frame.height, rows, extent.height)) {
     sums.fill(0);
-    const adding = inSteps(down.last - down.first + 1, lineCost, (line) => {
-      const y = down.first + line;
-      const weight = shareOf(y, down);
-      for (let i = 0; i < across.length; i++)
-        addSpan(bitmap.words, y * bitmap.width, across[i], weight, sums);
+    const accumulation = inSteps(rowSpan.last - rowSpan.first + 1, lineCost, (line) => {
+      const y = rowSpan.first + line;
+      const weight = getCoverage(y, rowSpan);
+      for (let i = 0; i < columnSpans.length; i++)
+        addSpan(bitmap.words, y * bitmap.width, columnSpans[i], weight, sums);
     });
-    yield* stage(down.cell / rows, (down.cell + 1) / rows, adding);
+    yield* stage(rowSpan.cell / rows, (rowSpan.cell + 1) / rows, accumulation);
     for (let x = 0, index = 0; x < columns; x++, index += SUMS_PER_CELL) {
       const alpha = sums[index + 3];
       if (alpha / cellArea < 0.5) continue;
@@ -106,7 +106,7 @@ export function* boxAverage({ bitmap, frame, extent }: View): Work<Bitmap> {
         sums[index + 2] / alpha,
         alpha / cellArea,
       );
-      averaged.words[down.cell * columns + x] = word;
+      averaged.words[rowSpan.cell * columns + x] = word;
     }
   }
   return averaged;
