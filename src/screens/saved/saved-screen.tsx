@@ -28,7 +28,7 @@ import { SAVED_ROW_HEIGHT, SavedRow } from './saved-row';
 
 export function SavedScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const { templates, unreadableSessions: unreadableDesks } = useAppSelector((state) => state.library);
+  const { templates, unreadableSessions } = useAppSelector((state) => state.library);
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState<ReactNode>(null);
   const closeSheet = (): void => setSheet(null);
@@ -92,7 +92,7 @@ export function SavedScreen(): ReactNode {
           render={renderRow}
           itemHeight={SAVED_ROW_HEIGHT}
           empty={hasTemplates ? <NoMatches /> : noneYet}
-          footer={<UnreadableRecords records={[...templates.unreadable, ...unreadableDesks]} />}
+          footer={<UnreadableRecords records={[...templates.unreadable, ...unreadableSessions]} />}
         />
       ) : (
         <LoadingIndicator label="Finding your templates" />

@@ -24,7 +24,7 @@ export function CellCaption({ template, cell }: TemplateProps & { cell: Point | 
       </Hint>
     );
   const index = template.cells[cell.y]?.[cell.x];
-  const { position: place, content } = describeCell(template, cell);
+  const { position, content } = describeCell(template, cell);
   return (
     <>
       {template.colors[index] && <Swatch size={32} color={template.colors[index]} label={labels[index]} />}
@@ -33,7 +33,7 @@ export function CellCaption({ template, cell }: TemplateProps & { cell: Point | 
           {content}
         </Text>
         <Hint numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE}>
-          {place}
+          {position}
         </Hint>
       </Column>
     </>

@@ -43,16 +43,10 @@ export const activitySlice = createSlice({
   reducers: {
     started: (state) => ({ ...state, started: true }),
     busyChanged: createSetter('busy'),
-    notify: createSetter('notice'),
+    noticeShown: createSetter('notice'),
     questionChanged: createSetter('question'),
-    saveProblemChanged: createSetter('saveError'),
+    saveErrorChanged: createSetter('saveError'),
   },
 });
 
-export const {
-  started,
-  busyChanged,
-  notify: noticeShown,
-  questionChanged,
-  saveProblemChanged: saveErrorChanged,
-} = activitySlice.actions;
+export const { started, busyChanged, noticeShown, questionChanged, saveErrorChanged } = activitySlice.actions;
