@@ -54,7 +54,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from './theme';
 
 const ICONS = {
@@ -124,8 +124,8 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color, size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color, size = 22 }: IconProps): ReactNode {
   const theme = useTheme();
   const Drawing = ICONS[name];
   return <Drawing aria-hidden color={color ?? theme.text} size={size} strokeWidth={1.9} />;
-}
+});

@@ -1,18 +1,17 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EMPTY } from '../../pattern/cells';
 import { codeAndName } from '../../pattern/palette';
-import { cellsOfTask, countLeft, runsIn, type Run, type Task } from '../../pattern/progress';
+import { cellsOfTask, countLeft, runsIn, type Task } from '../../pattern/progress';
 import { withThousands } from '../../pattern/wording';
 import { selectLabels } from '../../state/template/selectors';
-import { CheckMark } from '../../ui/controls/toggle';
-import { Touchable } from '../../ui/controls/touchable';
 import { Column, Row } from '../../ui/layout/stack';
 import { Swatch } from '../../ui/swatch';
 import { Hint, Text, TIGHT_TEXT_SCALE } from '../../ui/text';
-import { RADIUS, SPACE, useTheme } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { useAppSelector } from '../shared/store-hooks';
 import type { TemplateProps } from '../shared/with-template';
+import { RunChip } from './run-chip';
 import type { Build } from './use-build';
 
 interface StepProps extends TemplateProps {
@@ -49,37 +48,11 @@ export function ColorStep({ template, build, step }: StepProps): ReactNode {
 }
 
 export function RowStep({ template: { cells, colors, done }, build, step }: StepProps): ReactNode {
-  const theme = useTheme();
   const labels = useAppSelector(selectLabels);
-  const renderRun = (run: Run): ReactNode => {
-    const { x, width } = run.area;
-    if (run.color === EMPTY)
-      return (
-        <Hint key={x} style={styles.gap}>
-          Skip {width}
-        </Hint>
-      );
-    const color = colors[run.color];
-    const name = color.name || color.code;
-    const isDone = countLeft(done, cellsOfTask(cells, run)) === 0;
-    const tone = isDone ? 'secondaryText' : 'text';
-    return (
-      <Touchable
-        key={x}
-        role="checkbox"
-        label={`${width} ${name}`}
-        checked={isDone}
-        onPress={() => build.toggleTask(run)}
-        style={[styles.run, { backgroundColor: theme.control }]}
-      >
-        <Text variant="heading" tone={tone}>
-          {width}
-        </Text>
-        {isDone ? <CheckMark on /> : <Swatch size={26} color={color} label={labels[run.color]} />}
-        <Hint tone={tone}>{name}</Hint>
-      </Touchable>
-    );
-  };
+  const runs = useMemo(
+    () => runsIn(cells, step.area).map((run) => ({ colorIndex: run.color, points: cellsOfTask(cells, run) })),
+    [cells, step.area],
+  );
   return (
     <Column grow gap="xs">
       <Text
@@ -90,7 +63,21 @@ export function RowStep({ template: { cells, colors, done }, build, step }: Step
         style={styles.title}
       >{`Row ${step.area.y + 1} · ${describeRemaining(build)}`}</Text>
       <ScrollView key={step.area.y} contentContainerStyle={styles.runs}>
-        {runsIn(cells, step.area).map(renderRun)}
+        {runs.map(({ colorIndex, points }, index) =>
+          colorIndex === EMPTY ? (
+            <Hint key={index} style={styles.gap}>
+              Skip {points.length}
+            </Hint>
+          ) : (
+            <RunChip
+              key={index}
+              points={points}
+              color={colors[colorIndex]}
+              label={labels[colorIndex]}
+              isDone={countLeft(done, points) === 0}
+            />
+          ),
+        )}
       </ScrollView>
     </Column>
   );
@@ -99,14 +86,5 @@ export function RowStep({ template: { cells, colors, done }, build, step }: Step
 const styles = StyleSheet.create({
   title: { flexShrink: 0 },
   runs: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
-  run: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.s - 2,
-    minHeight: 48,
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.s,
-    borderRadius: RADIUS,
-  },
   gap: { paddingHorizontal: SPACE.xs },
 });

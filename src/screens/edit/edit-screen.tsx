@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { sizeOf } from '../../pattern/cells';
 import { describeChart } from '../../pattern/chart';
 import { selectChart } from '../../state/template/selectors';
-import { ToolButton } from '../../ui/controls/button';
-import { useShortcuts } from '../../ui/input/use-shortcuts';
-import { CanvasAndPanel, Screen, Toolbar } from '../../ui/layout/screen';
+import { CanvasAndPanel, Screen } from '../../ui/layout/screen';
 import { goBackToTemplate } from '../shared/navigation';
 import { useAppSelector } from '../shared/store-hooks';
 import { UndoButtons } from '../shared/undo-buttons';
@@ -12,6 +10,7 @@ import { withTemplate, type TemplateProps } from '../shared/with-template';
 import { ColorStrip } from './color-strip';
 import { DrawingSurface } from './drawing-surface';
 import { EditSheets, type EditSheet } from './edit-sheets';
+import { EditToolbar } from './edit-toolbar';
 import { TOOLS, type Tool } from './tools';
 
 function Editor({ template }: TemplateProps): ReactNode {
@@ -19,12 +18,11 @@ function Editor({ template }: TemplateProps): ReactNode {
   const [tool, setTool] = useState<Tool>(TOOLS[0]);
   const [color, setColor] = useState(chart[0]?.index ?? 0);
   const [sheet, setSheet] = useState<EditSheet | null>(null);
-  useShortcuts(Object.fromEntries(TOOLS.map((choice) => [choice.key, () => setTool(choice)])));
 
-  const pickColor = (index: number): void => {
+  const pickColor = useCallback((index: number): void => {
     setColor(index);
-    if (tool.name !== 'Fill') setTool(TOOLS[0]);
-  };
+    setTool((current) => (current.name === 'Fill' ? current : TOOLS[0]));
+  }, []);
   return (
     <Screen
       fullWidth
@@ -53,19 +51,7 @@ function Editor({ template }: TemplateProps): ReactNode {
           onPick={pickColor}
           onShowAll={() => setSheet('colors')}
         />
-        <Toolbar>
-          {TOOLS.map((choice) => (
-            <ToolButton
-              key={choice.name}
-              icon={choice.icon}
-              label={choice.name}
-              role="radio"
-              checked={choice === tool}
-              onPress={() => setTool(choice)}
-            />
-          ))}
-          <ToolButton icon="more" label="More" onPress={() => setSheet('more')} />
-        </Toolbar>
+        <EditToolbar selectedTool={tool} onSelectTool={setTool} onOpenSheet={setSheet} />
       </CanvasAndPanel>
     </Screen>
   );

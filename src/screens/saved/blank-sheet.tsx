@@ -46,12 +46,14 @@ export function BlankSheet({ onClose }: Closable): ReactNode {
       <Group note={realSize}>
         <ChosenPaletteRow palette={palette} onPress={() => setChoosingPalette(true)} />
         <NumberRow
+          reportsWhileTyping
           label="Columns"
           range={COLUMNS}
           value={size.columns}
           onChange={(columns) => setSizeOverride({ ...sizeOverride, columns })}
         />
         <NumberRow
+          reportsWhileTyping
           label="Rows"
           range={ROWS}
           value={size.rows}

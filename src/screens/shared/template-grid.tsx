@@ -1,4 +1,4 @@
-import { useRef, type ComponentProps, type ReactNode } from 'react';
+import { memo, useRef, type ComponentProps, type ReactNode, type RefObject } from 'react';
 import { sizeOf } from '../../pattern/cells';
 import { selectSettings } from '../../state/settings/slice';
 import { selectLabels } from '../../state/template/selectors';
@@ -6,17 +6,27 @@ import { GridView, type GridHandle } from '../../ui/grid/grid-view';
 import { ZoomButtons } from '../../ui/grid/zoom-buttons';
 import { Row } from '../../ui/layout/stack';
 import { SPACE } from '../../ui/theme';
-import { useAppSelector } from './store-hooks';
+import { useAppSelector, useFocusedSelector } from './store-hooks';
 
 interface TemplateGridProps extends Omit<ComponentProps<typeof GridView>, 'label' | 'ref'> {
   /** Shown under the grid, beside the zoom buttons. */
   caption: ReactNode;
 }
 
+const GridZoomButtons = memo(function GridZoomButtons({
+  grid,
+}: {
+  grid: RefObject<GridHandle | null>;
+}): ReactNode {
+  return (
+    <ZoomButtons onZoom={(factor) => grid.current?.zoomBy(factor)} onFit={() => grid.current?.zoomToFit()} />
+  );
+});
+
 /** The open template's grid, with its cell labels and the grid lines enabled in Settings. */
 export function TemplateGrid({ caption, ...view }: TemplateGridProps): ReactNode {
   const { showGrid, gridEvery, showBoardEdges } = useAppSelector(selectSettings);
-  const labels = useAppSelector(selectLabels);
+  const labels = useFocusedSelector(selectLabels);
   const grid = useRef<GridHandle>(null);
   const { columns, rows } = sizeOf(view.pattern.cells);
   return (
@@ -33,10 +43,7 @@ export function TemplateGrid({ caption, ...view }: TemplateGridProps): ReactNode
         <Row grow gap="s" role="status">
           {caption}
         </Row>
-        <ZoomButtons
-          onZoom={(factor) => grid.current?.zoomBy(factor)}
-          onFit={() => grid.current?.zoomToFit()}
-        />
+        <GridZoomButtons grid={grid} />
       </Row>
     </>
   );

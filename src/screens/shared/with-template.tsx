@@ -6,7 +6,7 @@ import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback';
 import { Screen } from '../../ui/layout/screen';
 import { goBack } from './navigation';
-import { useAppSelector } from './store-hooks';
+import { useFocusedSelector } from './store-hooks';
 
 export interface TemplateProps {
   template: Template;
@@ -15,7 +15,7 @@ export interface TemplateProps {
 /** Passes `Content` the open template, or renders an empty state if the route is opened without one. */
 export function withTemplate(Content: ComponentType<TemplateProps>): ComponentType {
   return function TemplateGate(): ReactNode {
-    const template = useAppSelector(selectTemplate);
+    const template = useFocusedSelector(selectTemplate);
     if (template) return <Content key={template.createdAt} template={template} />;
     return (
       <Screen title="Template" onBack={goBack}>

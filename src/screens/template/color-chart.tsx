@@ -12,7 +12,7 @@ import { useIsWide } from '../../ui/layout/use-layout';
 import { Swatch } from '../../ui/swatch';
 import { Text, TIGHT_TEXT_SCALE } from '../../ui/text';
 import { SPACE, TOUCH_TARGET, useTheme } from '../../ui/theme';
-import { useAppSelector } from '../shared/store-hooks';
+import { useFocusedSelector } from '../shared/store-hooks';
 import { useDeferredItems } from '../../ui/layout/use-deferred-items';
 
 const MAX_HEIGHT_FRACTION = 0.2;
@@ -34,8 +34,8 @@ function ChartRow({ entry: { color, count }, label }: { entry: ColorCount; label
 
 export function ColorChart({ material }: { material: Material }): ReactNode {
   const theme = useTheme();
-  const chart = useAppSelector(selectChart);
-  const labels = useAppSelector(selectLabels);
+  const chart = useFocusedSelector(selectChart);
+  const labels = useFocusedSelector(selectLabels);
   const shown = useDeferredItems(chart);
   const isWide = useIsWide();
   const [isExpanded, setExpanded] = useState(true);

@@ -5,7 +5,7 @@ import { BeadFox } from '../../ui/bead-fox';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Column } from '../../ui/layout/stack';
-import { Text } from '../../ui/text';
+import { Text, TIGHT_TEXT_SCALE } from '../../ui/text';
 import { DARK, RADIUS, SPACE } from '../../ui/theme';
 import { useAppDispatch, useAppSelector } from '../shared/store-hooks';
 
@@ -19,7 +19,7 @@ export function EmptyCanvas(): ReactNode {
         <Text variant="title" centered>
           Tap to choose a picture
         </Text>
-        <Text tone="secondaryText" centered style={styles.promise}>
+        <Text tone="secondaryText" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.caption}>
           It becomes a pattern for beads, bricks, stitches or blocks, and never leaves this device.
         </Text>
       </Touchable>
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: DARK.surface,
   },
-  promise: { maxWidth: 300 },
+  caption: { maxWidth: 260 },
 });

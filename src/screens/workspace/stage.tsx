@@ -7,6 +7,7 @@ import type { Recipe } from '../../pattern/recipe';
 import { selectRecipe } from '../../state/workspace/selectors';
 import type { WorkspacePicture } from '../../state/workspace/slice';
 import { GraphicsContext } from '../../ui/grid/graphics-context';
+import { canMountCanvas } from '../../ui/grid/grid-canvas';
 import { useLayoutRect } from '../../ui/layout/use-layout';
 import { DARK, SPACE } from '../../ui/theme';
 import { useAppSelector } from '../shared/store-hooks';
@@ -79,7 +80,7 @@ function FramedStage({
             frame={frame}
           />
           <CropOverlay frame={frame} />
-          {typeof graphics === 'object' && size && isVisible && (
+          {typeof graphics === 'object' && size && canMountCanvas(isVisible) && (
             <LivePreview
               graphics={graphics}
               options={recipe.options}

@@ -13,7 +13,13 @@ interface NumberRowProps {
   range: Range;
   decimals?: number;
   step?: number;
+  /** Reports the clamped value on each key, for forms whose submit button must not depend on a blur event. */
+  reportsWhileTyping?: boolean;
   onChange: (value: number) => unknown;
+}
+
+function parseNumber(text: string): number {
+  return parseFloat(text.replace(',', '.'));
 }
 
 /** A stepper whose number can also be typed. It clamps when editing ends, not on each key. */
@@ -24,18 +30,26 @@ export function NumberRow({
   range,
   decimals = 0,
   step = 1,
+  reportsWhileTyping,
   onChange,
 }: NumberRowProps): ReactNode {
   const [draft, setDraft] = useState<{ text: string; baseValue: number } | null>(null);
   // The draft is discarded if another control changes `value` while the input is focused.
   const inputText = draft?.baseValue === value ? draft.text : null;
   const roundValue = (number: number): number => Number(number.toFixed(decimals));
-  const typedValue = parseFloat(inputText?.replace(',', '.') ?? '');
+  const typedValue = parseNumber(inputText ?? '');
   const current = Number.isNaN(typedValue) ? value : typedValue;
 
   function commitValue(next: number): void {
     setDraft(null);
     if (!Number.isNaN(next)) onChange(clamp(roundValue(next), range));
+  }
+
+  function changeText(text: string): void {
+    const parsed = parseNumber(text);
+    const next = reportsWhileTyping && !Number.isNaN(parsed) ? clamp(roundValue(parsed), range) : value;
+    setDraft({ text, baseValue: next });
+    if (next !== value) onChange(next);
   }
 
   // Commits on unmount, because a sheet can close without blurring the input.
@@ -55,7 +69,7 @@ export function NumberRow({
         value={inputText ?? String(roundValue(value))}
         inputMode={decimals > 0 ? 'decimal' : 'numeric'}
         selectTextOnFocus
-        onChangeText={(text) => setDraft({ text, baseValue: value })}
+        onChangeText={changeText}
         onBlur={() => commitValue(typedValue)}
         onSubmitEditing={() => commitValue(typedValue)}
         style={styles.number}

@@ -17,7 +17,12 @@ interface GridCanvasProps {
   size: Size;
 }
 
-/** Fills its parent. Mount it only while it is visible: in a browser, Skia throws on a canvas of no size. */
+/** On the web a hidden canvas has zero size, on which Skia throws. On phones it stays mounted for screen transitions. */
+export function canMountCanvas(isScreenVisible: boolean): boolean {
+  return isScreenVisible || Platform.OS !== 'web';
+}
+
+/** Fills its parent. */
 export function GridCanvas({ graphics, content, viewport, size }: GridCanvasProps): ReactNode {
   const { Canvas, Picture, Skia } = graphics;
   const scene = useScene(graphics, content);

@@ -19,7 +19,7 @@ import { useTouches, type Movement, type StrokePhase } from '../input/use-touche
 import { useWheel } from '../input/use-wheel';
 import { useLayoutRect } from '../layout/use-layout';
 import { GraphicsContext } from './graphics-context';
-import { GridCanvas, type Viewport } from './grid-canvas';
+import { canMountCanvas, GridCanvas, type Viewport } from './grid-canvas';
 import type { GridContent } from './use-scene';
 import {
   clampViewport,
@@ -136,7 +136,7 @@ export function GridView({
               message="Reload the app to try again. Printing and exporting still work."
             />
           )}
-          {typeof graphics === 'object' && size && isVisible && (
+          {typeof graphics === 'object' && size && canMountCanvas(isVisible) && (
             <GridCanvas
               graphics={graphics}
               content={{ numbered: true, ...content, outlined }}

@@ -3,7 +3,7 @@ import { PixelRatio } from 'react-native';
 import type { Graphics } from '../../drawing/graphics';
 import { createBandBuilder } from '../../drawing/grid/cell-bands';
 import { getCellShader } from '../../drawing/grid/cell-shader';
-import { buildLabelAtlas } from '../../drawing/grid/label-atlas';
+import { buildLabelAtlas, type LabelAtlas } from '../../drawing/grid/label-atlas';
 import { RULER_FONT_SIZE } from '../../drawing/grid/rulers';
 import type { GridScene } from '../../drawing/grid/scene';
 import { sizeOf, type Cells } from '../../pattern/cells';
@@ -28,13 +28,22 @@ export interface GridContent extends Pick<
 
 const NO_LABELS: readonly string[] = [];
 
+/** Shared between screens, because rasterising the labels is the slowest part of mounting a grid. */
+const atlasCache = new WeakMap<readonly string[], LabelAtlas>();
+
+function getLabelAtlas(graphics: Graphics, labels: readonly string[]): LabelAtlas {
+  const atlas = atlasCache.get(labels) ?? buildLabelAtlas(graphics, labels);
+  atlasCache.set(labels, atlas);
+  return atlas;
+}
+
 export function useScene(
   graphics: Graphics,
   { pattern, labels = NO_LABELS, marks = null, focus, numbered, ...lines }: GridContent,
 ): GridScene {
   const theme = useTheme();
   const { cells, colors } = pattern;
-  const atlas = useMemo(() => buildLabelAtlas(graphics, labels), [graphics, labels]);
+  const atlas = getLabelAtlas(graphics, labels);
   const buildBands = useMemo(
     () => createBandBuilder(graphics, colors, atlas.slots),
     [graphics, colors, atlas],

@@ -22,8 +22,7 @@ describe('Saved templates', () => {
     expect(screen.getByText('No saved templates yet')).toBeVisible();
   });
 
-  // Known defect: `NumberRow` commits on blur, and a press does not blur a field on a phone.
-  it.failing('starts a blank template with a size whose field still has focus', async () => {
+  it('starts a blank template with a size whose field still has focus', async () => {
     await renderApp({ initialUrl: '/saved' });
     await pressButtons('Start blank');
     await typeText('Columns', '40');
