@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { loadGraphics } from '../../state/graphics';
 import { useFontsReady } from '../../ui/fonts';
-import { GraphicsContext, type GraphicsStatus } from '../../ui/grid/graphics-context';
+import { GraphicsContext, supportsOnscreenCanvas, type GraphicsStatus } from '../../ui/grid/graphics-context';
 import { DARK, useTheme } from '../../ui/theme';
 import { useAppDispatch, useAppSelector } from '../shared/store-hooks';
 import { BusyDialog, QuestionDialog } from './dialogs';
@@ -15,7 +15,14 @@ import { Toasts } from './toasts';
 function useGraphics(): GraphicsStatus {
   const dispatch = useAppDispatch();
   const [graphics, setGraphics] = useState<GraphicsStatus>('loading');
-  useEffect(() => void dispatch(loadGraphics()).then(setGraphics, () => setGraphics('failed')), [dispatch]);
+  useEffect(
+    () =>
+      void dispatch(loadGraphics()).then(
+        (loaded) => setGraphics(supportsOnscreenCanvas() ? loaded : 'failed'),
+        () => setGraphics('failed'),
+      ),
+    [dispatch],
+  );
   return graphics;
 }
 

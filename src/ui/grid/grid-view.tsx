@@ -133,7 +133,7 @@ export function GridView({
             <EmptyState
               icon="warning"
               title="The grid can't be shown"
-              message="Reload the app to try again. Printing and exporting still work."
+              message="Turn on graphics acceleration (WebGL) in your browser, and reload. Printing and exporting still work."
             />
           )}
           {typeof graphics === 'object' && size && canMountCanvas(isVisible) && (

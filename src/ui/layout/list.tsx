@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SPACE } from '../theme';
 import { ROW_HEIGHT } from './group';
 
@@ -38,7 +38,7 @@ export function List<Item>({
       numColumns={columns}
       recycleItems={false}
       maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
+      {...(Platform.OS !== 'web' && { keyboardShouldPersistTaps: 'handled' })}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && { paddingBottom: SPACE.s }}
       ListFooterComponent={footer}
