@@ -13,6 +13,7 @@ interface ExchangeFile {
   /** Without a dot. */
   extension: string;
   mimeType: string;
+  subtractsStock?: boolean;
 }
 
 interface ExchangeExtras {
@@ -24,8 +25,18 @@ interface ExchangeExtras {
 
 export const EXCHANGE_FILES: Record<ExchangeFormat, ExchangeFile> = {
   oxs: { label: 'OXS stitch chart', extension: 'oxs', mimeType: 'application/xml' },
-  bricklink: { label: 'BrickLink wanted list', extension: 'xml', mimeType: 'application/xml' },
-  rebrickable: { label: 'Rebrickable part list', extension: 'csv', mimeType: 'text/csv' },
+  bricklink: {
+    label: 'BrickLink wanted list',
+    extension: 'xml',
+    mimeType: 'application/xml',
+    subtractsStock: true,
+  },
+  rebrickable: {
+    label: 'Rebrickable part list',
+    extension: 'csv',
+    mimeType: 'text/csv',
+    subtractsStock: true,
+  },
   schem: { label: 'Minecraft schematic', extension: 'schem', mimeType: 'application/octet-stream' },
 };
 
@@ -33,9 +44,9 @@ function checkCraft(format: ExchangeFormat, { material }: Pattern): void {
   const craft = craftOf(material);
   const fitting = Object.values(CRAFTS).filter(({ exchangeFormats }) => exchangeFormats.includes(format));
   if (fitting.includes(craft)) return;
-  const wanted = fitting.map(({ name }) => `"${name}"`).join(' or ');
+  const expectedCrafts = fitting.map(({ name }) => `"${name}"`).join(' or ');
   throw new Refusal(
-    `The ${EXCHANGE_FILES[format].label} is for the craft ${wanted}, and this template's is "${craft.name}".`,
+    `The ${EXCHANGE_FILES[format].label} is for the craft ${expectedCrafts}, and this template's is "${craft.name}".`,
   );
 }
 

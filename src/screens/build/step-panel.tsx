@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { isFinished, progressOf } from '../../pattern/progress';
 import { BUILD_ORDERS } from '../../pattern/template';
 import { capitalized } from '../../pattern/wording';
@@ -18,6 +18,8 @@ import { ColorStep, RowStep } from './steps';
 import type { Build } from './use-build';
 
 const STEP_NAMES = { color: 'colour', row: 'row' };
+const COLOR_STEP_HEIGHT = 72;
+const ROW_STEP_HEIGHT_FRACTION = 0.3;
 
 function MainButton({ template, build }: TemplateProps & { build: Build }): ReactNode {
   const dispatch = useAppDispatch();
@@ -45,6 +47,9 @@ function MainButton({ template, build }: TemplateProps & { build: Build }): Reac
 export function StepPanel({ template, build }: TemplateProps & { build: Build }): ReactNode {
   const { position, steps, step, remainingCount, goTo } = build;
   const isWide = useIsWide();
+  const { height: windowHeight } = useWindowDimensions();
+  // A fixed height prevents the grid from resizing between steps.
+  const stepHeight = position.order === 'color' ? COLOR_STEP_HEIGHT : ROW_STEP_HEIGHT_FRACTION * windowHeight;
   const noun = STEP_NAMES[position.order];
   const moveStep = (delta: number): unknown =>
     steps[position.step + delta] && goTo({ step: position.step + delta });
@@ -59,7 +64,7 @@ export function StepPanel({ template, build }: TemplateProps & { build: Build })
         value={position.order}
         onChange={(order) => build.resumeAt({ order })}
       />
-      <Column grow={isWide} style={!isWide && styles[position.order]}>
+      <Column grow={isWide} style={!isWide && { height: stepHeight, justifyContent: 'center' }}>
         {step ? (
           <Step template={template} build={build} step={step} />
         ) : (
@@ -88,9 +93,6 @@ export function StepPanel({ template, build }: TemplateProps & { build: Build })
   );
 }
 
-// Fixed heights prevent the grid from resizing between steps.
 const styles = StyleSheet.create({
-  color: { height: 72, justifyContent: 'center' },
-  row: { height: 150, justifyContent: 'center' },
   buttons: { height: 60, alignItems: 'stretch' },
 });

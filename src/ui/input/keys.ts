@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 /** Keyed like "ArrowLeft", "b", "mod+z" or "mod+shift+z", where mod is Control or Command. */
 export type KeyActions = Partial<Record<string, () => unknown>>;
 
-export const ARROWS = {
+const ARROWS = {
   ArrowLeft: { x: -1, y: 0 },
   ArrowRight: { x: 1, y: 0 },
   ArrowUp: { x: 0, y: -1 },

@@ -9,7 +9,7 @@ import { PANEL_WIDTH, READING_WIDTH, SPACE, useTheme } from '../theme';
 import { Column, Row } from './stack';
 import { useIsWide, useSafePadding } from './use-layout';
 
-export const readingWidth: ViewStyle = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' };
+const readingWidth: ViewStyle = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' };
 
 interface ScreenProps {
   title: string;
