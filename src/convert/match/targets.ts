@@ -11,7 +11,7 @@ import {
   type ErrorScale,
   type MetricColor,
 } from './metric';
-import { describeInks, GREEN, GREY_CHROMA, isSkinTone, isWarm, TINTED, type Ink } from './rules';
+import { describeInks, getExcludedTraits, GREY_CHROMA, isSkinTone, TINTED, type Ink } from './rules';
 
 /** The colour that the cells of one histogram bin are matched to, and the constraints on their inks. */
 export interface Target {
@@ -70,7 +70,7 @@ function createTarget(bin: ColorBin, inks: Inks, palette: readonly Ink[]): Targe
     saliency: bin.saliency,
     isSkin: isSkinTone(source),
     pinnedInk: distance <= MAX_PINNED_DISTANCE ? extremeInk : null,
-    excludedTraits: isWarm(source) ? GREEN : 0,
+    excludedTraits: getExcludedTraits(source),
   };
 }
 

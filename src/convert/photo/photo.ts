@@ -33,7 +33,9 @@ export function* photo(averaged: Pixels, inks: Inks): Work<Int16Array> {
   yield* stage(
     0.45,
     0.8,
-    dither > 0 ? fillDithered(grid, parameters) : fillUndithered(grid, parameters, averaged),
+    dither > 0
+      ? fillDithered(grid, parameters, weights.sweepCount)
+      : fillUndithered(grid, parameters, averaged),
   );
   if (limit === 'auto') yield* stage(0.8, 0.82, replaceRareInks(grid, weights));
   if (stock === null || sumExcess(stock, grid.counts) === 0) return extractCells(grid);

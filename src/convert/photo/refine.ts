@@ -11,13 +11,12 @@ import { findOptions, type InkOption } from './options';
 import { sweepGrid, type SweepParameters } from './sweep';
 import type { Weights } from './weights';
 
-/** The fraction of the isolation penalty per sweep. It starts low because a new ink enters an area as a single cell. */
-const ISOLATION_SCHEDULE = [0, 0.75, 1];
+/** The fraction of the isolation penalty in the first sweeps, reduced because a new ink enters an area as one cell. */
+const ISOLATION_SCHEDULE = [0, 0.75];
 
-export function* fillDithered(grid: Grid, parameters: SweepParameters): Work<void> {
-  const sweepCount = ISOLATION_SCHEDULE.length;
+export function* fillDithered(grid: Grid, parameters: SweepParameters, sweepCount: number): Work<void> {
   for (let sweep = 0; sweep < sweepCount; sweep++) {
-    const isolationPenalty = ISOLATION_SCHEDULE[sweep] * parameters.isolationPenalty;
+    const isolationPenalty = (ISOLATION_SCHEDULE[sweep] ?? 1) * parameters.isolationPenalty;
     yield* stage(
       sweep / sweepCount,
       (sweep + 1) / sweepCount,

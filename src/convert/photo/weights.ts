@@ -10,12 +10,41 @@ export interface Weights {
   isolation: number;
   /** The number of nearest inks that a cell chooses from. */
   optionCount: number;
+  sweepCount: number;
 }
 
-const NO_DITHER: Weights = { near: 50, speckle: 0, contrast: 0.5, isolation: 75, optionCount: 8 };
-const MIN_DITHER: Weights = { near: 16, speckle: 0.6, contrast: 0.5, isolation: 50, optionCount: 8 };
-const HALF_DITHER: Weights = { near: 2.7, speckle: 0.12, contrast: 0.18, isolation: 13, optionCount: 8 };
-const MAX_DITHER: Weights = { near: 0.88, speckle: 0.012, contrast: 0.02, isolation: 5.1, optionCount: 20 };
+const NO_DITHER: Weights = {
+  near: 50,
+  speckle: 0,
+  contrast: 0.5,
+  isolation: 75,
+  optionCount: 8,
+  sweepCount: 3,
+};
+const MIN_DITHER: Weights = {
+  near: 16,
+  speckle: 0.6,
+  contrast: 0.5,
+  isolation: 50,
+  optionCount: 8,
+  sweepCount: 3,
+};
+const HALF_DITHER: Weights = {
+  near: 2.7,
+  speckle: 0.12,
+  contrast: 0.18,
+  isolation: 13,
+  optionCount: 8,
+  sweepCount: 3,
+};
+const MAX_DITHER: Weights = {
+  near: 0.92,
+  speckle: 0.012,
+  contrast: 0.02,
+  isolation: 5.1,
+  optionCount: 20,
+  sweepCount: 5,
+};
 
 /** `dither` is the dithering strength from 0 to 100. */
 export function getWeights(dither: number): Weights {
@@ -30,5 +59,6 @@ export function getWeights(dither: number): Weights {
     contrast: interpolateWeight('contrast'),
     isolation: interpolateWeight('isolation'),
     optionCount: Math.round(interpolateWeight('optionCount')),
+    sweepCount: Math.round(interpolateWeight('sweepCount')),
   };
 }

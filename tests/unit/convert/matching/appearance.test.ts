@@ -86,6 +86,15 @@ describe.each(PERCEPTUAL_MATCHERS)('$name', (matcherCase) => {
       },
     );
 
+    it('puts no saturated green on golden fur above lightness 50', () => {
+      const colors = matchColors(matcherCase, paintSubjectAboveGrass([230, 208, 155]), paletteId);
+      // The last quarter of each row is dark enough to count as olive.
+      const fur = getTopHalf(colors).filter((_, cell) => cell % SIDE < 0.75 * SIDE);
+      expect(
+        fur.map(convertToLch).filter(({ hue, chroma }) => chroma > 20 && hue > 105 && hue < 200),
+      ).toEqual([]);
+    });
+
     it.each(SKIN_TONES)('keeps a one-cell pupil on skin of colour %i, %i, %i', (...skin) => {
       const [r, g, b] = skin.map((level) => 0.3 * level);
       const property = fc.property(
