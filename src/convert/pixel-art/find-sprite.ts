@@ -24,13 +24,14 @@ const CONTENT_PADDING = 8;
 const PATCH_SIZE = { width: 80, height: 80 };
 /** A block that covers more of the content than this would only repeat the search. */
 const MAX_BLOCK_SHARE = 0.7;
-const MAX_MISFIT = { lossless: 0.005, unconfirmed: 0.02, exact: 0.05 };
+const MAX_MISFIT = { lossless: 0.005, unconfirmed: 0.02, exact: 0.05, unaligned: 0.18 };
 /** JPEG ringing widens the content box by about this share of its short side. */
 const BORDER_SHARE = 0.04;
 /** The weaker the fit, the more contrast a detail needs to count as evidence of a sprite. */
 const MIN_EDGE_DISTANCE = { exact: 8, approximate: 20 };
 /** Exact squares, at most this many a side, are pixel art whatever their texture. */
 const MAX_MOSAIC_SIDE = 130;
+const MAX_SCENE_RAMP_SHARE = 0.4;
 const MAX_LOSSLESS_COLOR_COUNT = 64;
 
 function fillsPicture({ area }: Placement, picture: Size): boolean {
@@ -77,8 +78,13 @@ function* findSpriteIn(picture: Bitmap, thumbnail: Level, thumbnailBox: Rect): W
   const patchBox = getPixelBounds(rectAround(centerOf(subject), PATCH_SIZE), 0, grid);
   const patch = yield* readSprite(picture, { ...patchBox, area: fromLayer(patchBox, grid) }, isCrisp);
   if (!(yield* hasFineDetail(patch, MIN_EDGE_DISTANCE[isExact ? 'exact' : 'approximate']))) return null;
+  const texture = yield* measureTexture(patch, boundsOf(patch));
   const isMosaic = isCrisp && isExact && side <= MAX_MOSAIC_SIDE;
-  if (!isMosaic && !isPixelArtTexture(yield* measureTexture(patch, boundsOf(patch)), side)) return null;
+  if (!isMosaic && !isPixelArtTexture(texture, side)) return null;
+  // An upscaled or blurred photo fits a smooth grid too, and has few colours once its shades are merged.
+  const isWeakFit = misfit > MAX_MISFIT.unaligned && !fillsPicture(grid, picture);
+  const isPhotoLike = !isCrisp && !texture.hasMargins && texture.rampShare > MAX_SCENE_RAMP_SHARE;
+  if (isPhotoLike && (side > SPRITE_SIDE.small || isWeakFit)) return null;
   const isComplete = patch.width === grid.width && patch.height === grid.height;
   return { ...(isComplete ? patch : yield* readSprite(picture, grid, isCrisp)), area: grid.area, subject };
 }
