@@ -13,7 +13,7 @@ export interface Recipe {
 }
 
 /** Pictures up to this wide start at one cell per pixel in every method. */
-const TINY_PICTURE_WIDTH = 31;
+export const TINY_PICTURE_WIDTH = 31;
 
 export function chosenMethod(method: Method, facts: PictureFacts): Exclude<Method, 'automatic'> {
   return method === 'automatic' ? facts.kind : method;

@@ -3,7 +3,7 @@ import { runInBatches } from '../match/batches';
 import { findMinBy } from '../match/find-min';
 import { getPenalizedError, RULE_PENALTY } from '../match/matches';
 import type { Ink } from '../match/rules';
-import type { MatchContext, Target } from '../match/targets';
+import { recolorTarget, type MatchContext, type Target } from '../match/targets';
 
 /** A cell of a rare ink, and the ink that it would have after the removals so far. */
 interface RareCell {
@@ -15,7 +15,7 @@ interface RareCell {
 /** An ink with at most this many cells is rare. */
 const MAX_RARE_CELL_COUNT = 5;
 /** A rare ink is kept if removing it raises `getDetailDifference` for any cell by this much. */
-const MIN_ESSENTIAL_DIFFERENCE = 10;
+const MIN_ESSENTIAL_DIFFERENCE = 12;
 
 /** Adds the lightness error a second time, because small details are seen mainly through lightness contrast. */
 function getDetailDifference(target: Target, ink: Ink): number {
@@ -51,10 +51,11 @@ export function* filterRareInks(
     const ink = rare[index];
     const others = kept.filter((other) => other !== ink);
     if (others.length === 0) return;
-    const ownCells = findCellsWithInk(cells, ink).map((cell) => ({
-      target: targets[targetIndices[cell]],
-      originalInk: ink,
-    }));
+    const ownCells = findCellsWithInk(cells, ink).map((cell) => {
+      const target = targets[targetIndices[cell]];
+      // Uses the source colour, because a target shifted towards `ink` would make it seem essential.
+      return { target: recolorTarget(target, target.source), originalInk: ink };
+    });
     const moves = [...ownCells, ...movedCells.filter((cell) => cell.ink === ink)].map(
       ({ target, originalInk }) => ({
         target,

@@ -12,9 +12,11 @@ import { enforceStock } from './enforce-stock';
 import { buildHistogram, COARSE_BIN_MASK, EXACT_BIN_MASK, type Histogram } from './histogram';
 import type { Ink } from './rules';
 import { createMatchContext, type MatchContext } from './targets';
+import { mapVividTargetsToGamut } from './vivid-colors';
 
 /** A picture with more distinct colours than this is matched in coarse bins. */
 const MAX_EXACT_COLOR_COUNT = 1024;
+const VIVID_CHROMA = { min: 35, max: 48 };
 
 function* buildFlatHistogram(flat: Pixels): Work<Histogram> {
   const exact = yield* stage(0, 0.5, buildHistogram(flat, EXACT_BIN_MASK));
@@ -42,7 +44,8 @@ function* fillCells(
 export function* matchFlatColors(flat: Pixels, inks: Inks): Work<Int16Array> {
   if (inks.dither > 0) return yield* photo(flat, inks);
   const histogram = yield* stage(0, 0.15, buildFlatHistogram(flat));
-  const context = yield* stage(0.15, 0.2, createMatchContext(histogram, inks));
+  const context = yield* stage(0.15, 0.17, createMatchContext(histogram, inks));
+  yield* stage(0.17, 0.2, mapVividTargetsToGamut(context, histogram, inks, VIVID_CHROMA));
   if (context.targets.length <= getMaxColorCount(inks)) {
     const unconstrained = yield* stage(0.2, 0.4, fillCells(context, flat.width, context.palette, inks));
     if (missingPieces(unconstrained, inks) === 0) return unconstrained;

@@ -1,4 +1,6 @@
+import { COLUMNS } from '../../pattern/cells';
 import { boundsOf, centerOf, rectAround, type Rect, type Size } from '../../pattern/geometry';
+import { TINY_PICTURE_WIDTH } from '../../pattern/recipe';
 import type { Work } from '../../pattern/work';
 import { isPixelArtTexture, SPRITE_SIDE } from '../automatic/classify';
 import { measureTexture } from '../automatic/texture';
@@ -24,6 +26,7 @@ const CONTENT_PADDING = 8;
 const PATCH_SIZE = { width: 80, height: 80 };
 /** A block that covers more of the content than this would only repeat the search. */
 const MAX_BLOCK_SHARE = 0.7;
+const MIN_SCREENSHOT_SIDE = 200;
 const MAX_MISFIT = { lossless: 0.005, unconfirmed: 0.02, exact: 0.05, unaligned: 0.18 };
 /** JPEG ringing widens the content box by about this share of its short side. */
 const BORDER_SHARE = 0.04;
@@ -92,7 +95,10 @@ function* findSpriteIn(picture: Bitmap, thumbnail: Level, thumbnailBox: Rect): W
 /** The sprite that `picture` is an enlargement or a screenshot of. `content` is in the pixels of `thumbnail`. */
 export function* findEnlargedSprite(picture: Bitmap, thumbnail: Level, content: Rect): Work<Sprite | null> {
   const sprite = yield* findSpriteIn(picture, thumbnail, content);
-  if (sprite) return sprite;
+  // The few edges of a tiny picture fit coarser grids by chance, so only a grid that fills it counts.
+  if (sprite && picture.width <= TINY_PICTURE_WIDTH)
+    return fillsPicture(sprite, picture) && sprite.width >= COLUMNS.min ? sprite : null;
+  if (sprite || getLongSide(picture) < MIN_SCREENSHOT_SIDE) return sprite;
   const block = yield* findLargestBlock(thumbnail);
   const share = (block.width * block.height) / (content.width * content.height);
   if (share === 0 || share > MAX_BLOCK_SHARE) return null;
