@@ -2,6 +2,7 @@ import type { AppDriver } from './support/app-driver';
 import { BLACK, createImage, encodeImage, WHITE } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createCellLocator, exportRows } from './support/grid';
+import { getCenter } from './support/touch';
 
 const SIZE = { columns: 8, rows: 8 };
 
@@ -87,4 +88,14 @@ test('editing a cell clears only its tick', async ({ app }) => {
   await app.goBack();
   await app.tapButton('Build');
   await expect(app.getText('25 beads to go')).toBeVisible();
+});
+
+test('a double tap finishes only one step', async ({ app, page }) => {
+  await openBuild(app);
+  const center = await getCenter(app.getControl('button', 'Colour done'));
+  await page.clock.setFixedTime(Date.now());
+  await app.touch.tap(center);
+  await app.touch.tap(center);
+  await app.restart();
+  await expect(app.getText('24 beads to go')).toBeVisible();
 });

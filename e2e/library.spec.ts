@@ -118,3 +118,12 @@ test.describe('with a full disk', () => {
     await expect(app.getControl('radio', 'Crosses')).toBeChecked();
   });
 });
+
+test('replacing an exported, unsaved template asks first', async ({ app }) => {
+  await createSampleTemplate(app);
+  await app.exportTemplate('Export PDF');
+  await app.goBack();
+  await app.openPicture(await encodeImage(createHalvesImage()));
+  await app.tapButton('Create');
+  await expect(app.getControl('dialog', 'Keep “Fox at dusk”?')).toBeVisible();
+});

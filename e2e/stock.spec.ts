@@ -81,3 +81,24 @@ test('finishing a build deducts the pieces used', async ({ app }) => {
   await expect(app.getControl('textbox', 'Quantity of W White')).toHaveValue('372');
   await expect(app.getControl('textbox', 'Quantity of K Black')).toHaveValue('0');
 });
+
+for (const [choice, expectedCount] of [
+  ['All 256', 256],
+  ['Only the 156 missing', 156],
+] as const) {
+  test(`"${choice}" sets the size of a part list`, async ({ app }) => {
+    await app.openOptions();
+    await app.selectPalette('LEGO');
+    await app.tapButton('Done');
+    await createHalvesTemplate(app);
+    await app.tapButton('Shopping');
+    await app.tapButton('My stock');
+    await app.tapControl('radio', 'How many');
+    await app.enterValue('Quantity of 1 White', 100);
+    await app.goBack();
+    await app.tapButton('Share');
+    await app.tapButton('Export BrickLink wanted list');
+    const quantities = (await app.downloadFile(choice)).buffer.toString().matchAll(/<MINQTY>(\d+)/g);
+    expect([...quantities].reduce((sum, [, quantity]) => sum + Number(quantity), 0)).toBe(expectedCount);
+  });
+}

@@ -82,6 +82,27 @@ test('background removal keeps enclosed areas of the background colour', async (
   await expect(app.chartRows).toHaveText([/Black60$/, /White4$/]);
 });
 
+test('Trim margins keeps only what is inside the frame', async ({ app }) => {
+  const statusBar = await createImage(16, 1, () => BLACK)
+    .png()
+    .toBuffer();
+  await app.openPicture(
+    await encodeImage(createRingImage().composite([{ input: statusBar, left: 0, top: 0 }])),
+  );
+  await app.tapButton('Zoom in');
+  await app.openOptions('Picture');
+  await app.tapButton('Trim margins');
+  await expect(app.previewSummary).toContainText(/^8 × 8/);
+});
+
+test('"One bead for each pixel" keeps the crop', async ({ app }) => {
+  await app.openPicture(await encodeImage(createRingImage()));
+  await app.tapButton('Zoom in');
+  await app.openOptions();
+  await app.tapButton('One bead for each pixel');
+  await expect(app.previewSummary).toContainText(/^12 × 12/);
+});
+
 test('a tap removes the area under it', async ({ app }) => {
   await app.openPicture(await encodeImage(createHalvesImage()));
   await app.openOptions('Picture');

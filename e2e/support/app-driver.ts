@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/ui/input/double-tap';
 import { Touchscreen } from './touch';
 
 export interface TestFile {
@@ -12,6 +14,8 @@ type Role = Parameters<Page['getByRole']>[0];
 
 /** Page object with the user actions that tests and benchmarks share. */
 export class AppDriver {
+  private lastTapTime = 0;
+
   private constructor(
     readonly page: Page,
     readonly touch: Touchscreen,
@@ -51,7 +55,9 @@ export class AppDriver {
 
   async tapControl(role: Role, name: string | RegExp): Promise<void> {
     const control = this.getControl(role, name);
+    await setTimeout(Math.max(0, this.lastTapTime + DOUBLE_TAP_TIMEOUT_MS - Date.now()));
     await (this.hasTouch ? control.tap() : control.click());
+    this.lastTapTime = Date.now();
   }
 
   async tapButton(name: string | RegExp): Promise<void> {

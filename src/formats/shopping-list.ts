@@ -1,9 +1,14 @@
 import { toHex } from '../pattern/color';
-import { VARIANT_NAMES } from '../pattern/crafts';
 import { craftOf, piecesPerPack, type Material } from '../pattern/material';
 import { codeAndName, colorName } from '../pattern/palette';
 import type { Pattern } from '../pattern/pattern';
-import { describeNeed, describeShopping, getPack, type ShoppingItem } from '../pattern/shopping';
+import {
+  describeNeed,
+  describeShopping,
+  describeVariant,
+  getPack,
+  type ShoppingItem,
+} from '../pattern/shopping';
 import { capitalized, counted } from '../pattern/wording';
 import { writeCsv } from './csv';
 
@@ -33,17 +38,22 @@ function describeTotal(items: readonly ShoppingItem[], material: Material): stri
   return `${total}\n${capitalized(many)} are estimates, at ${reach} a ${one}.`;
 }
 
-function describeRange({ paletteName, material }: Pattern): string {
-  const { variants } = craftOf(material);
-  if (variants === null || material.variant === null) return paletteName;
-  return `${paletteName}\n${variants.label}: ${VARIANT_NAMES[material.variant]}`;
-}
-
-export function writeShoppingText(pattern: Pattern, items: readonly ShoppingItem[]): string {
+/** Colours in `boughtCodes` are marked, and left out of the total. */
+export function writeShoppingText(
+  { name, paletteName, material }: Pattern,
+  items: readonly ShoppingItem[],
+  boughtCodes: readonly string[] = [],
+): string {
+  const isBought = ({ color }: ShoppingItem): boolean => boughtCodes.includes(color.code);
+  const formatItem = (item: ShoppingItem): string =>
+    `${isBought(item) ? '✓ ' : ''}${codeAndName(item.color)}: ${describeNeed(item, material)}`;
   const paragraphs = [
-    `Shopping list for ${pattern.name}\n${describeRange(pattern)}`,
-    items.map((item) => `${codeAndName(item.color)}: ${describeNeed(item, pattern.material)}`).join('\n'),
-    describeTotal(items, pattern.material),
+    [`Shopping list for ${name}`, paletteName, describeVariant(material)].filter(Boolean).join('\n'),
+    items.map(formatItem).join('\n'),
+    describeTotal(
+      items.filter((item) => !isBought(item)),
+      material,
+    ),
   ];
   return `${paragraphs.filter(Boolean).join('\n\n')}\n`;
 }

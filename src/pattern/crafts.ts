@@ -25,6 +25,8 @@ export const VARIANT_NAMES: Record<Variant, string> = {
   floor: 'Floor',
 };
 
+export const BOTTOM_UP_VARIANTS: readonly (Variant | null)[] = ['wall'];
+
 export type ExchangeFormat = 'oxs' | 'bricklink' | 'rebrickable' | 'schem';
 
 export type Noun = readonly [one: string, many: string];
@@ -49,7 +51,7 @@ export interface Craft {
   onCloth: boolean;
   /** How it is sold. `fixed` sizes are rules, the others estimates that the user can change. */
   pack: { noun: Noun; size: number; fixed: boolean } | null;
-  dot: 'bead' | 'stud' | 'plain';
+  dot: 'bead' | 'stud' | 'block' | 'plain';
   variants: { label: string; choices: readonly Variant[] } | null;
   exchangeFormats: readonly ExchangeFormat[];
   /** Held together only by its neighbours, so loose pieces fall off. */
@@ -131,6 +133,7 @@ export const CRAFTS: Record<CraftId, Craft> = {
     board: ['chunk', 'chunks'],
     boardChoices: [squareBoard(16, null)],
     pack: { noun: ['stack', 'stacks'], size: 64, fixed: true },
+    dot: 'block',
     variants: { label: 'Build as', choices: ['wall', 'floor'] },
     exchangeFormats: ['schem'],
   },

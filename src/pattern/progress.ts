@@ -1,6 +1,8 @@
 import { countCells, EMPTY, type Cells } from './cells';
 import { chartOf } from './chart';
+import { BOTTOM_UP_VARIANTS } from './crafts';
 import type { Point, Rect } from './geometry';
+import type { Material } from './material';
 import type { Pattern } from './pattern';
 import { cachedByRow } from './row-cache';
 import type { BuildPosition, GridState } from './template';
@@ -56,13 +58,13 @@ export function countLeft(done: Cells, points: readonly Point[]): number {
   return points.reduce((left, { x, y }) => left + 1 - done[y][x], 0);
 }
 
-/** A board's colours, commonest first, or its rows that hold anything. */
-export function stepsOn(
-  pattern: Pick<Pattern, 'cells' | 'colors'>,
+/** Returns the steps of `board`: its colours by descending count, or its non-empty rows in building order. */
+export function getBuildSteps(
+  pattern: Pick<Pattern, 'cells' | 'colors' | 'material'>,
   board: Rect,
   order: BuildPosition['order'],
 ): Task[] {
-  const { cells, colors } = pattern;
+  const { cells, colors, material } = pattern;
   const { x, width } = board;
   if (order === 'color') {
     return chartOf(pattern, countCells(cells, colors.length, board)).map(({ index }) => ({
@@ -70,9 +72,21 @@ export function stepsOn(
       color: index,
     }));
   }
-  return Array.from({ length: board.height }, (_, offset) => board.y + offset)
-    .filter((y) => cells[y].slice(x, x + width).some((cell) => cell !== EMPTY))
-    .map((y) => ({ area: { x, y, width, height: 1 }, color: null }));
+  const rows = Array.from({ length: board.height }, (_, offset) => ({
+    x,
+    y: board.y + offset,
+    width,
+    height: 1,
+  }));
+  return sortForBuilding(rows, material)
+    .filter(({ y }) => cells[y].slice(x, x + width).some((cell) => cell !== EMPTY))
+    .map((area) => ({ area, color: null }));
+}
+
+/** Sorts `areas` left to right, and top to bottom unless the material is built from the ground up. */
+export function sortForBuilding<Area extends Rect>(areas: readonly Area[], { variant }: Material): Area[] {
+  const direction = BOTTOM_UP_VARIANTS.includes(variant) ? -1 : 1;
+  return [...areas].sort((first, second) => direction * (first.y - second.y) || first.x - second.x);
 }
 
 /** A row from left to right as runs of one colour. Gaps are runs of `EMPTY`, except at the end. */

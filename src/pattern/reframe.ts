@@ -1,5 +1,5 @@
 import { aspectOf, fillWidth, fitWidth, limitZoomFactor, withAspect, withinReach } from './framing';
-import { boundsOf, centerOf, rectAround, type Point, type Rect } from './geometry';
+import { boundsOf, centerOf, clamp, rectAround, type Point, type Rect } from './geometry';
 import { orientRect, orientSize, UPRIGHT, type Orientation } from './orientation';
 import { UNADJUSTED, type PictureFacts } from './picture';
 import { cellPerSpritePixel, chosenMethod, spritePixelSize, syncGridSize, type Recipe } from './recipe';
@@ -49,9 +49,31 @@ export function isCellPerPixel({ framing, options }: Recipe, facts: PictureFacts
   return facts.kind === 'pixel-art' && Math.abs(pixelsAcross - options.columns) < 0.01;
 }
 
+/** Whether the user has kept the sprite's own size. Unlike `isCellPerPixel`, it stays true after a zoom. */
+function hasSpriteSize(recipe: Recipe, facts: PictureFacts): boolean {
+  if (facts.kind !== 'pixel-art') return false;
+  const { columns } = cellPerSpritePixel(recipe, facts.grid, recipe.framing.subject).options;
+  return columns === recipe.options.columns || isCellPerPixel(recipe, facts);
+}
+
+/** Gives each sprite pixel inside the crop one cell. */
+export function snapToSpritePixels(recipe: Recipe, { grid }: PictureFacts): Recipe {
+  const { subject, crop } = recipe.framing;
+  const pixel = spritePixelSize(grid, recipe.framing);
+  const snapX = (x: number): number =>
+    subject.x + pixel.width * Math.round(clamp(x - subject.x, { min: 0, max: subject.width }) / pixel.width);
+  const snapY = (y: number): number =>
+    subject.y +
+    pixel.height * Math.round(clamp(y - subject.y, { min: 0, max: subject.height }) / pixel.height);
+  const [x, y] = [snapX(crop.x), snapY(crop.y)];
+  const width = Math.max(pixel.width, snapX(crop.x + crop.width) - x);
+  const height = Math.max(pixel.height, snapY(crop.y + crop.height) - y);
+  return cellPerSpritePixel(recipe, grid, { x, y, width, height });
+}
+
 /** Frames all of `subject`. A sprite at one cell per pixel stays so. */
 export function framedOn(recipe: Recipe, facts: PictureFacts, subject: Rect): Recipe {
-  if (isCellPerPixel(recipe, facts)) return cellPerSpritePixel(recipe, facts.grid, subject);
+  if (hasSpriteSize(recipe, facts)) return cellPerSpritePixel(recipe, facts.grid, subject);
   const { framing, options } = recipe;
   if (!options.rowsAuto) return fitted({ ...recipe, framing: { ...framing, subject } });
   return syncGridSize({ ...recipe, framing: { ...framing, subject, crop: subject } });
@@ -65,11 +87,7 @@ export function withPictureReset(recipe: Recipe, facts: PictureFacts): Recipe {
 
   const { x, y, width, height } = facts.grid;
   const spriteBounds = { x, y, width, height };
-  // Compares column counts, because `isCellPerPixel` is false after any zoom.
-  const hasSpriteSize =
-    cellPerSpritePixel(recipe, facts.grid, framing.subject).options.columns === options.columns;
-  if (hasSpriteSize || isCellPerPixel(recipe, facts))
-    return cellPerSpritePixel(upright, facts.grid, spriteBounds);
+  if (hasSpriteSize(recipe, facts)) return cellPerSpritePixel(upright, facts.grid, spriteBounds);
   const usesSpriteGrid = chosenMethod(options.method, facts) === 'pixel-art';
   return framedOn(upright, facts, usesSpriteGrid ? spriteBounds : boundsOf(facts));
 }

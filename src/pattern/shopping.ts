@@ -1,5 +1,5 @@
 import { chartOf, type ColorCount } from './chart';
-import type { Craft } from './crafts';
+import { VARIANT_NAMES, type Craft } from './crafts';
 import { craftOf, packsFor, piecesPerPack, type Material } from './material';
 import type { Palette } from './palette';
 import type { Pattern } from './pattern';
@@ -49,4 +49,10 @@ export function describeShopping(items: readonly ShoppingItem[], material: Mater
   return sum('toBuy') === 0
     ? 'Nothing to buy.'
     : `To buy: ${describeAmount(sum('toBuy'), sum('packs'), material)}`;
+}
+
+/** For example "1 × 1 part: Plate". Null if the craft has no variants. */
+export function describeVariant(material: Material): string | null {
+  const { variants } = craftOf(material);
+  return variants && material.variant && `${variants.label}: ${VARIANT_NAMES[material.variant]}`;
 }

@@ -21,6 +21,9 @@ const SHAPE_SOURCES: Record<CellShape, string> = {
     float3 stud = color + 0.2 * (1.0 - getCoverage(length(p - 0.025), 0.31));
     float seam = 1.0 - getCoverage(max(abs(p.x), abs(p.y)), 0.475);
     return mix(plate * (1.0 - 0.35 * seam), stud, getCoverage(length(p), 0.32));`,
+  block: `
+    float bevel = 1.0 - getCoverage(max(abs(p.x), abs(p.y)), 0.42);
+    return color - 0.08 * bevel * sign(p.x + p.y);`,
   crosses: `
     float over = abs(p.x - p.y) * 0.7071;
     float under = abs(p.x + p.y) * 0.7071;

@@ -22,7 +22,7 @@ const ROW_HEIGHT = 52;
 const ROWS_BEFORE_WIDENING = 40;
 const SWATCH: Rect = { x: 1, y: 4, width: 44, height: 44 };
 const TEXT = { y: 9, height: 34 };
-const COUNT_WIDTH = 110;
+const COUNT_WIDTH = 130;
 
 /** Renders the colour chart at least `minWidth` pixels wide. */
 export function* renderChartImage(
@@ -70,6 +70,8 @@ export function* renderChartImage(
   }
 
   function drawRow(canvas: SkCanvas, { index, color, count }: ColorCount): void {
+    paint.setColor(Skia.Color('#C5CCD3'));
+    canvas.drawRect({ x: 0, y: ROW_HEIGHT - 1, width: rowSize.width, height: 1 }, paint);
     fillSquare(canvas, SWATCH, 0, '#808080');
     fillSquare(canvas, SWATCH, 1, toHex(color));
     drawLabel(graphics, canvas, labels[index], SWATCH, isLight(color) ? 'black' : 'white');
@@ -77,7 +79,7 @@ export function* renderChartImage(
     drawFittedText(
       canvas,
       withThousands(count),
-      { ...TEXT, x: rowSize.width - COUNT_WIDTH, width: COUNT_WIDTH },
+      { ...TEXT, x: rowSize.width - COUNT_WIDTH, width: COUNT_WIDTH - MARGIN },
       'right',
     );
   }

@@ -38,6 +38,13 @@ function withCells(before: GridState, cells: Cells): GridState {
   return { cells, done: paint(before.done, changed, 0) };
 }
 
+/** Ticks move with their cells, as they do when the work is turned over. */
+function mirrorGrid(before: GridState): GridState {
+  const reverseRows = (grid: Cells): Cells => repaint(grid, (_, x, y) => grid[y][grid[y].length - 1 - x]);
+  const cells = reverseRows(before.cells);
+  return { cells, done: cells === before.cells ? before.done : reverseRows(before.done) };
+}
+
 /** The result's `cells` is the very same array when the edit changes nothing. */
 export function applyEdit(before: GridState, colors: readonly Rgb[], edit: Edit): GridState {
   const { cells } = before;
@@ -54,10 +61,7 @@ export function applyEdit(before: GridState, colors: readonly Rgb[], edit: Edit)
     case 'remove':
       return withCells(before, removeColor(cells, colors, edit.color));
     case 'mirror':
-      return withCells(
-        before,
-        repaint(cells, (_, x, y) => cells[y][cells[y].length - 1 - x]),
-      );
+      return mirrorGrid(before);
     case 'connect':
       return withCells(before, connectPieces(cells));
     case 'outline':

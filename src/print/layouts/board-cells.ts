@@ -59,7 +59,7 @@ function drawGuides(sheet: Sheet, plot: Plot): void {
 }
 
 export function* drawAllColors(sheet: Sheet, job: Job, plot: Plot): Steps {
-  if (job.craft.dot === 'plain' || plot.grid.pitch < ROOMY_PITCH) {
+  if (job.craft.dot === 'block' || plot.grid.pitch < ROOMY_PITCH) {
     return yield* drawSquares(sheet, job, plot, GUIDE_EVERY);
   }
   drawGuides(sheet, plot);

@@ -28,6 +28,7 @@ const DOT_LOOKS: Record<Craft['dot'], (color: Rgb) => CellLook> = {
       disc(0.6, mixed(color, WHITE, 0.08)),
     ],
   }),
+  block: (color) => ({ fill: color }),
   plain: (color) => ({ marks: [disc(1, color)] }),
 };
 

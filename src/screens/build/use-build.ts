@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { sizeOf } from '../../pattern/cells';
 import type { Point } from '../../pattern/geometry';
 import { boardsOf } from '../../pattern/material';
-import { cellsOfTask, countLeft, stepsOn, type Task } from '../../pattern/progress';
+import { cellsOfTask, countLeft, getBuildSteps, sortForBuilding, type Task } from '../../pattern/progress';
 import type { BuildPosition, Template } from '../../pattern/template';
 import type { Tile } from '../../pattern/tiles';
 import { setTicks } from '../../state/template/editing';
@@ -30,11 +30,14 @@ export function useBuild(template: Template): Build {
   const dispatch = useAppDispatch();
   const { cells, colors, material, done } = template;
   const { order } = template.buildPosition;
-  const boards = useMemo(() => boardsOf(sizeOf(cells), material), [cells, material]);
+  const boards = useMemo(
+    () => sortForBuilding(boardsOf(sizeOf(cells), material), material),
+    [cells, material],
+  );
   const board = Math.min(template.buildPosition.board, boards.length - 1);
   const steps = useMemo(
-    () => stepsOn({ cells, colors }, boards[board], order),
-    [cells, colors, boards, board, order],
+    () => getBuildSteps({ cells, colors, material }, boards[board], order),
+    [cells, colors, material, boards, board, order],
   );
   const position = {
     board,
@@ -52,7 +55,7 @@ export function useBuild(template: Template): Build {
     const next = { ...position, ...change };
     goTo({
       ...next,
-      step: Math.max(0, stepsOn(template, boards[next.board], next.order).findIndex(isUnfinished)),
+      step: Math.max(0, getBuildSteps(template, boards[next.board], next.order).findIndex(isUnfinished)),
     });
   };
 

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { EMPTY, type Cells } from '../../pattern/cells';
 import { lineBetween, paint } from '../../pattern/edits/paint';
 import type { Point } from '../../pattern/geometry';
@@ -8,8 +7,7 @@ import { editTemplate } from '../../state/template/editing';
 import type { StrokePhase } from '../../ui/input/use-touches';
 import { Column } from '../../ui/layout/stack';
 import { Hint, Text, TIGHT_TEXT_SCALE } from '../../ui/text';
-import { TOUCH_TARGET } from '../../ui/theme';
-import { LoosePiecesBanner, useLoosePieces } from '../shared/loose-pieces';
+import { LoosePiecesButtons, useLoosePieces } from '../shared/loose-pieces';
 import { useAppDispatch } from '../shared/store-hooks';
 import { TemplateGrid } from '../shared/template-grid';
 import type { TemplateProps } from '../shared/with-template';
@@ -61,22 +59,12 @@ export function DrawingSurface({ template, tool, color, onPickColor }: DrawingSu
     </Column>
   );
   return (
-    <>
-      <TemplateGrid
-        pattern={{ ...template, cells: draft ?? template.cells }}
-        marks={loose?.marks}
-        caption={caption}
-        onPressCell={onPressCell}
-        onStroke={isDrawingTool ? onStroke : undefined}
-      />
-      <View style={styles.overGrid}>
-        <LoosePiecesBanner loose={loose} />
-      </View>
-    </>
+    <TemplateGrid
+      pattern={{ ...template, cells: draft ?? template.cells }}
+      marks={loose?.marks}
+      caption={loose ? <LoosePiecesButtons loose={loose} /> : caption}
+      onPressCell={onPressCell}
+      onStroke={isDrawingTool ? onStroke : undefined}
+    />
   );
 }
-
-// Overlaid, because a layout change would move the grid during a stroke.
-const styles = StyleSheet.create({
-  overGrid: { position: 'absolute', right: 0, bottom: TOUCH_TARGET, left: 0 },
-});

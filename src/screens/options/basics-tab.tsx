@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { COLUMNS, ROWS } from '../../pattern/cells';
 import { VARIANT_NAMES } from '../../pattern/crafts';
 import { craftOf } from '../../pattern/material';
-import { cellPerSpritePixel } from '../../pattern/recipe';
-import { isCellPerPixel } from '../../pattern/reframe';
+
+import { isCellPerPixel, snapToSpritePixels } from '../../pattern/reframe';
 import type { State } from '../../state/root';
 import { changeRecipe, chooseMaterial } from '../../state/workspace/recipe-actions';
 import { selectPicture, selectRecipe, selectWorkspacePalette } from '../../state/workspace/selectors';
@@ -67,11 +67,7 @@ export function BasicsTab({ onChoosePalette }: { onChoosePalette: () => void }):
         <ListRow
           icon="grid"
           title={`One ${piece[0]} for each pixel`}
-          onPress={() =>
-            dispatch(
-              changeRecipe((recipe, { grid }) => cellPerSpritePixel(recipe, grid, recipe.framing.subject)),
-            )
-          }
+          onPress={() => dispatch(changeRecipe(snapToSpritePixels))}
         />
       )}
       <GroupCell>

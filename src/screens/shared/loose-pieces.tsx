@@ -46,9 +46,8 @@ export function useLoosePieces({ cells, material }: Pattern): LoosePieces | null
   );
 }
 
-export function LoosePiecesBanner({ loose }: { loose: LoosePieces | null }): ReactNode {
+function ConnectButton(): ReactNode {
   const dispatch = useAppDispatch();
-  if (!loose) return null;
   const connectPieces = (): void => {
     dispatch(editTemplate({ kind: 'connect' }));
     dispatch(
@@ -59,10 +58,28 @@ export function LoosePiecesBanner({ loose }: { loose: LoosePieces | null }): Rea
       }),
     );
   };
+  return <Button label="Connect" onPress={connectPieces} />;
+}
+
+export function LoosePiecesBanner({ loose }: { loose: LoosePieces }): ReactNode {
   return (
     <Banner message={`${counted(loose.count, ['piece', 'pieces'])} would fall off after ironing`}>
       <Button label={loose.marks ? 'Hide' : 'Show'} onPress={loose.toggleMarks} />
-      <Button label="Connect" onPress={connectPieces} />
+      <ConnectButton />
     </Banner>
+  );
+}
+
+/** Fits in the grid's caption row, so that it neither covers nor resizes the grid during editing. */
+export function LoosePiecesButtons({ loose }: { loose: LoosePieces }): ReactNode {
+  return (
+    <>
+      <Button
+        tone="danger"
+        label={loose.marks ? 'Hide' : `${loose.count} loose`}
+        onPress={loose.toggleMarks}
+      />
+      <ConnectButton />
+    </>
   );
 }

@@ -34,7 +34,15 @@ export function ShoppingBasis({ template: { cells, material, paletteId } }: Temp
           : undefined
       }
     >
-      {base !== null && <ListRow icon="boards" title={`You also need ${base}`} />}
+      {base !== null && material.pitchMm !== null && (
+        <ListRow
+          icon="boards"
+          title={`You also need ${base}`}
+          detail={
+            material.boardCells ? `Each ${material.boardCells} × ${material.boardCells} ${piece[1]}` : null
+          }
+        />
+      )}
       {estimatedPack && (
         <NumberRow
           label={`${capitalized(piece[1])} a ${estimatedPack.noun[0]}`}

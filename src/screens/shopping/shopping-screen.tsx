@@ -1,18 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { codeAndName } from '../../pattern/palette';
-import { describeNeed, describeShopping, shoppingList, type ShoppingItem } from '../../pattern/shopping';
+import {
+  describeNeed,
+  describeShopping,
+  describeVariant,
+  shoppingList,
+  type ShoppingItem,
+} from '../../pattern/shopping';
 import { capitalized } from '../../pattern/wording';
 import { shareShoppingCsv, shareShoppingText } from '../../state/output/exports';
 import { selectStock } from '../../state/template/selectors';
 import { templateChanged } from '../../state/template/slice';
 import { Button } from '../../ui/controls/button';
 import { CheckMark } from '../../ui/controls/toggle';
-import { EmptyState } from '../../ui/feedback';
+import { Banner, EmptyState } from '../../ui/feedback';
 import { ActionSheet, type SheetAction } from '../../ui/layout/action-sheet';
 import { GroupTitle, ListRow } from '../../ui/layout/group';
 import { List } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
 import { Swatch } from '../../ui/swatch';
+import { joinDetails } from '../shared/names';
 import { goBackToTemplate } from '../shared/navigation';
 import { useAppDispatch, useAppSelector } from '../shared/store-hooks';
 import { useExchangeActions } from '../shared/use-exchange-actions';
@@ -54,7 +61,7 @@ function ShoppingList({ template }: TemplateProps): ReactNode {
   return (
     <Screen
       title="Shopping list"
-      subtitle={template.paletteName}
+      subtitle={joinDetails(template.paletteName, describeVariant(material))}
       onBack={goBackToTemplate}
       actions={<Button icon="share" label="Share" onPress={() => setSharing(true)} />}
       sheet={
@@ -63,11 +70,21 @@ function ShoppingList({ template }: TemplateProps): ReactNode {
         )
       }
     >
+      {template.stockDeducted && (
+        <Banner message="This is finished and taken out of your stock. The list is for making it again." />
+      )}
       <List
         items={items}
         getKey={({ index }) => String(index)}
         render={renderRow}
-        header={<GroupTitle>{describeShopping(items, material)}</GroupTitle>}
+        header={
+          <GroupTitle>
+            {describeShopping(
+              items.filter(({ color }) => !bought.includes(color.code)),
+              material,
+            )}
+          </GroupTitle>
+        }
         footer={<ShoppingBasis template={template} />}
         empty={
           <EmptyState

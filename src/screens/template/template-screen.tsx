@@ -57,7 +57,7 @@ function TemplateView({ template }: TemplateProps): ReactNode {
       sheet={sheet && <TemplateSheets template={template} open={sheet} onOpen={setSheet} />}
     >
       <CanvasAndPanel canvas={grid}>
-        <LoosePiecesBanner loose={loose} />
+        {loose && <LoosePiecesBanner loose={loose} />}
         <ViewBar template={template} onMaterial={() => setSheet('material')} />
         <ColorChart material={template.material} />
         <Toolbar>

@@ -9,6 +9,7 @@ import { Group } from '../../ui/layout/group';
 import { NameSheet } from '../../ui/layout/name-sheet';
 import { Sheet, type Closable } from '../../ui/layout/sheet';
 import { MaterialRows, UnitsRow } from '../shared/material-rows';
+import { joinDetails } from '../shared/names';
 import { useAppDispatch, useAppSelector } from '../shared/store-hooks';
 import { useExchangeActions } from '../shared/use-exchange-actions';
 import { useRealSize } from '../shared/use-real-size';
@@ -25,7 +26,7 @@ interface TemplateSheetsProps extends TemplateProps {
 
 function Actions({ template, onOpen }: TemplateSheetsProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { layout, paperSize } = useAppSelector(selectPrintOptions);
+  const { layout, paperSize, mirrored, colorAtATime } = useAppSelector(selectPrintOptions);
   const saveActions: SheetAction[] = [
     { icon: 'save', title: 'Save', run: () => onOpen('save') },
     { icon: 'image', title: 'Save image', run: () => onOpen('image') },
@@ -37,7 +38,12 @@ function Actions({ template, onOpen }: TemplateSheetsProps): ReactNode {
     {
       icon: 'boards',
       title: 'Print layout',
-      detail: `${getLayoutName(layout, template.material)} on ${paperSize}`,
+      detail: joinDetails(
+        getLayoutName(layout, template.material),
+        paperSize,
+        layout === 'boards' && mirrored && 'Mirrored',
+        layout === 'boards' && colorAtATime && 'One colour at a time',
+      ),
       run: () => onOpen('print'),
     },
   ];

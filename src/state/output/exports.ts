@@ -1,10 +1,8 @@
 import { renderChartImage } from '../../drawing/image/chart-image';
 import { renderPatternImage } from '../../drawing/image/pattern-image';
 import { writeCellsPng } from '../../formats/cells-png';
-import { EXCHANGE_FILES, writeExchange } from '../../formats/exchange/write-exchange';
 import { writeLmi } from '../../formats/lmi/write-lmi';
 import { writeShoppingCsv, writeShoppingText } from '../../formats/shopping-list';
-import type { ExchangeFormat } from '../../pattern/crafts';
 import type { Style } from '../../pattern/options';
 import { shoppingList } from '../../pattern/shopping';
 import type { Template } from '../../pattern/template';
@@ -13,8 +11,6 @@ import { createTask, type Task, type TaskContext } from '../activity/task';
 import { shareFile, type FileKind } from '../files';
 import { loadGraphics } from '../graphics';
 import { requireTemplate, selectStock } from '../template/selectors';
-
-export { EXCHANGE_FILES };
 
 const PNG: FileKind = { extension: 'png', mimeType: 'image/png' };
 
@@ -32,12 +28,6 @@ export function exportTemplate(kind: FileKind, write: Writer, nameSuffix = ''): 
 export function exportLmi(): Task {
   return exportTemplate({ extension: 'lmi', mimeType: 'application/octet-stream' }, (template) =>
     writeLmi(template),
-  );
-}
-
-export function exportExchange(format: ExchangeFormat): Task {
-  return exportTemplate(EXCHANGE_FILES[format], (template, { getState }) =>
-    writeExchange(format, template, { stock: selectStock(getState()), done: template.done }),
   );
 }
 
@@ -74,7 +64,7 @@ export function shareShoppingText(): Task {
   return createTask("Couldn't share the list", async ({ dispatch, getState, services }) => {
     const template = requireTemplate(getState());
     const outcome = await services.device.documents.shareText(
-      writeShoppingText(template, shoppingList(template, selectStock(getState()))),
+      writeShoppingText(template, shoppingList(template, selectStock(getState())), template.bought),
     );
     if (outcome === 'copied')
       dispatch(

@@ -6,6 +6,7 @@ import { createOutgoingFile, type FileKind } from '../files';
 import { createAppSelector } from '../root';
 import { selectSettings } from '../settings/slice';
 import { requireTemplate } from '../template/selectors';
+import { templateExported } from '../template/slice';
 import { exportTemplate } from './exports';
 
 const PDF: FileKind = { extension: 'pdf', mimeType: 'application/pdf' };
@@ -19,9 +20,13 @@ export const selectPrintOptions = createAppSelector(
       : { ...settings, layout: 'standard' },
 );
 
-async function makePdf(template: Template, { getState, run, services }: TaskContext): Promise<Uint8Array> {
+async function makePdf(
+  template: Template,
+  { dispatch, getState, run, services }: TaskContext,
+): Promise<Uint8Array> {
   const { drawing } = services.device;
   const [{ writePdf }, font] = await Promise.all([import('../../print/write-pdf'), drawing.readChartFont()]);
+  dispatch(templateExported());
   return writePdf(template, selectPrintOptions(getState()), {
     font,
     run,

@@ -40,7 +40,7 @@ function openNewTemplate(
 /** Creates a template from the preview's conversion result. */
 export function createTemplate(): Task<boolean> {
   return createTask(ERROR_TITLE, async ({ dispatch, getState, services, run, showBusy }) => {
-    if (!(await dispatch(confirmCloseTemplate()))) return false;
+    if (!(await dispatch(confirmCloseTemplate(selectPicture(getState())?.id)))) return false;
     const [picture, recipe] = [selectPicture(getState()), selectRecipe(getState())];
     if (!picture || !recipe || !services.conversion) throw new Refusal('Choose a picture first.');
     showBusy('Creating the template');

@@ -43,18 +43,24 @@ export function saveTemplate(name: string): Task<boolean> {
   });
 }
 
-/** Resolves to whether the open template may be replaced, asking first if it has unsaved manual changes. */
-export function confirmCloseTemplate(): Thunk<Promise<boolean>> {
+/**
+ * Resolves to whether the open template may be replaced. Asks first if it is unsaved and has manual changes or was
+ * exported. A new conversion of its own picture, `nextPictureId`, supersedes an export without asking.
+ */
+export function confirmCloseTemplate(nextPictureId?: string): Thunk<Promise<boolean>> {
   return async (dispatch, getState, { enqueueStorageJob }) => {
-    const { current, stored, file } = await enqueueStorageJob(async () => getState().template);
-    if (!current || current === stored || (file === null && !hasManualChanges(current))) return true;
+    const { current, stored, file, isExported } = await enqueueStorageJob(async () => getState().template);
+    if (!current || current === stored) return true;
+    const hasChanges = file !== null || hasManualChanges(current);
+    const isReconversion = nextPictureId !== undefined && nextPictureId === current.source?.pictureId;
+    if (!hasChanges && (!isExported || isReconversion)) return true;
     const choice = await dispatch(
       askQuestion({
-        title: `Keep your changes to “${current.name}”?`,
-        message: 'You have worked on this template by hand, and it is not saved.',
+        title: `Keep ${hasChanges ? 'your changes to ' : ''}“${current.name}”?`,
+        message: `You have ${hasChanges ? 'worked on this template by hand' : 'printed or exported this template'}, and it is not saved.`,
         choices: [
           { id: 'save', label: 'Save it first', tone: 'primary' },
-          { id: 'discard', label: 'Discard changes', tone: 'danger' },
+          { id: 'discard', label: hasChanges ? 'Discard changes' : 'Discard it', tone: 'danger' },
         ],
       }),
     );

@@ -9,6 +9,8 @@ interface TemplateState {
   file: string | null;
   /** The last written value. It differs from `current` while a save is pending. */
   stored: Template | null;
+  /** Whether it has been printed or exported for making since it was opened. */
+  isExported: boolean;
   /** Holds steps of one kind only, so that undoing a tick never changes cells. */
   history: { kind: StepKind; past: GridState[]; future: GridState[] };
 }
@@ -20,6 +22,7 @@ const initialState: TemplateState = {
   current: null,
   file: null,
   stored: null,
+  isExported: false,
   history: { kind: 'edit', past: [], future: [] },
 };
 
@@ -52,6 +55,9 @@ export const templateSlice = createSlice({
       stored: file === null ? null : template,
     }),
     templateClosed: () => initialState,
+    templateExported(state) {
+      state.isExported = true;
+    },
     templateStored(state, { payload }: PayloadAction<{ file: string; stored: Template }>) {
       Object.assign(state, payload);
     },
@@ -79,6 +85,7 @@ export const templateSlice = createSlice({
 export const {
   templateOpened,
   templateClosed,
+  templateExported,
   templateStored,
   templateChanged,
   stepTaken,

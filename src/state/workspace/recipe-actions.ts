@@ -91,7 +91,9 @@ export function trimMargins(): Task {
     if (!before || !services.picture) return;
     showBusy('Trimming');
     const bounds = await run(contentBounds(services.picture, before));
-    if (bounds) dispatch(changeRecipe((recipe, facts) => framedOn(recipe, facts, bounds)));
+    const { crop } = before.framing;
+    const hasMargins = bounds && (bounds.width < crop.width - 0.5 || bounds.height < crop.height - 0.5);
+    if (hasMargins) dispatch(changeRecipe((recipe, facts) => framedOn(recipe, facts, bounds)));
     if (selectRecipe(getState()) === before)
       dispatch(noticeShown({ tone: 'info', title: 'There are no empty margins to trim' }));
   });

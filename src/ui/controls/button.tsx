@@ -24,7 +24,11 @@ export function Button({ label, icon, tone = 'plain', grow, ...touch }: ButtonPr
     white: ['#FFFFFF', DARK.background],
   }[tone];
   return (
-    <Touchable {...touch} style={[styles.target, styles.button, { backgroundColor }, grow && styles.growing]}>
+    <Touchable
+      {...touch}
+      ignoresDoubleTap={tone !== 'plain'}
+      style={[styles.target, styles.button, { backgroundColor }, grow && styles.growing]}
+    >
       {icon && <Icon name={icon} color={color} size={20} />}
       <Text variant="strong" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={{ color }}>
         {label}

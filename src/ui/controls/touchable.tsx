@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { guardAgainstDoubleTap, isGuardedDoubleTap } from '../input/double-tap';
 import { getKeyboardProps } from '../input/keys';
 import { RADIUS, SELECTION_BORDER, useTheme } from '../theme';
 
@@ -11,6 +19,8 @@ export interface TouchableProps {
   disabled?: boolean;
   /** Shows an accent border while `checked`. */
   hasSelectionBorder?: boolean;
+  /** Set for actions that must not be followed by an accidental second tap. */
+  ignoresDoubleTap?: boolean;
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -22,6 +32,7 @@ export function Touchable({
   checked,
   disabled,
   hasSelectionBorder,
+  ignoresDoubleTap,
   onPress,
   style,
   children,
@@ -32,6 +43,11 @@ export function Touchable({
     borderWidth: SELECTION_BORDER,
     borderColor: checked ? accent : 'transparent',
   };
+  const handlePress = ({ nativeEvent }: GestureResponderEvent): void => {
+    if (isGuardedDoubleTap(nativeEvent)) return;
+    if (ignoresDoubleTap) guardAgainstDoubleTap(nativeEvent);
+    onPress?.();
+  };
   return (
     <Pressable
       role={role}
@@ -41,7 +57,7 @@ export function Touchable({
       disabled={disabled}
       // Unlike a browser, a phone keeps an input focused on a press elsewhere, so its value would not be committed.
       onPressIn={Platform.OS === 'web' ? undefined : Keyboard.dismiss}
-      onPress={() => onPress?.()}
+      onPress={handlePress}
       style={({ pressed }) => [
         { outlineOffset: -SELECTION_BORDER },
         hasSelectionBorder && selectionBorder,

@@ -44,7 +44,7 @@ export async function flushUpdates(): Promise<void> {
 /** Presses the last match, which is in the topmost sheet if one is open. */
 export async function pressControl(role: Role, name: string | RegExp): Promise<void> {
   const controls = screen.getAllByRole(role, { name });
-  fireEvent.press(controls[controls.length - 1]);
+  fireEvent.press(controls[controls.length - 1], { nativeEvent: {} });
   await flushUpdates();
 }
 

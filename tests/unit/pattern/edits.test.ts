@@ -87,6 +87,13 @@ describe('remove', () => {
   });
 });
 
+test('mirror moves ticks with their cells', () => {
+  const { done } = applyEdit({ cells: parseGrid(['012']), done: parseGrid(['110']) }, COLORS, {
+    kind: 'mirror',
+  });
+  expect(formatGrid(done)).toEqual(['011']);
+});
+
 test('mirror reverses each row', () => {
   expect(editGrid(['01.', '223'], { kind: 'mirror' })).toEqual(['.10', '322']);
 });
@@ -116,9 +123,9 @@ describe('outline', () => {
 
 describe('any edit', () => {
   test('clears the ticks of exactly the cells that it changes', () => {
-    const sameSizeEdit = editArbitrary.filter(({ kind }) => kind !== 'outline');
+    const inPlaceEdit = editArbitrary.filter(({ kind }) => kind !== 'outline' && kind !== 'mirror');
     fc.assert(
-      fc.property(gridStateArbitrary, sameSizeEdit, (before, edit) => {
+      fc.property(gridStateArbitrary, inPlaceEdit, (before, edit) => {
         const after = applyEdit(before, COLORS, edit);
         const expected = before.done.map((row, y) =>
           row.map((tick, x) => (after.cells[y][x] === before.cells[y][x] ? tick : 0)),

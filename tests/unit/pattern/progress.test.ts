@@ -9,7 +9,7 @@ import {
   percentDone,
   progressOf,
   runsIn,
-  stepsOn,
+  getBuildSteps,
 } from '../../../src/pattern/progress';
 import { BUILD_ORDERS, createZeroGrid } from '../../../src/pattern/template';
 import { anyCells, patternOf } from '../../support/patterns';
@@ -46,14 +46,14 @@ describe('progress', () => {
   });
 });
 
-describe('stepsOn', () => {
+describe('getBuildSteps', () => {
   test('orders colours by their count on the board', () => {
     const board = { x: 0, y: 1, width: 4, height: 2 };
-    expect(stepsOn(patternOf(CELLS), board, 'color').map(({ color }) => color)).toEqual([2, 0]);
+    expect(getBuildSteps(patternOf(CELLS), board, 'color').map(({ color }) => color)).toEqual([2, 0]);
   });
 
   test('skips empty rows', () => {
-    expect(stepsOn(patternOf(CELLS), areaOf(CELLS), 'row').map(({ area }) => area.y)).toEqual([0, 2]);
+    expect(getBuildSteps(patternOf(CELLS), areaOf(CELLS), 'row').map(({ area }) => area.y)).toEqual([0, 2]);
   });
 
   test.each(BUILD_ORDERS)('covers each filled cell exactly once in %s order', (order) => {
@@ -61,7 +61,7 @@ describe('stepsOn', () => {
     fc.assert(
       fc.property(anyCells(4), (cells) => {
         const steps = boardsOf(sizeOf(cells), material).flatMap((board) =>
-          stepsOn(patternOf(cells), board, order),
+          getBuildSteps(patternOf(cells), board, order),
         );
         const visitCounts = createZeroGrid(sizeOf(cells)).map((row) => [...row]);
         for (const { x, y } of steps.flatMap((step) => cellsOfTask(cells, step))) visitCounts[y][x]++;
@@ -94,4 +94,9 @@ describe('runsIn', () => {
       [2, 2],
     ]);
   });
+});
+
+test('the rows of a wall are built from the bottom up', () => {
+  const steps = getBuildSteps(patternOf(CELLS, 'minecraft'), areaOf(CELLS), 'row');
+  expect(steps.map(({ area }) => area.y)).toEqual([2, 0]);
 });
