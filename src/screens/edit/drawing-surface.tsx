@@ -1,14 +1,15 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { EMPTY, type Cells } from '../../pattern/cells';
-import { lineBetween, paint } from '../../pattern/edits/paint';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { EMPTY } from '../../pattern/cells';
+import { lineBetween } from '../../pattern/edits/paint';
 import type { Point } from '../../pattern/geometry';
 import { codeAndName } from '../../pattern/palette';
-import { editTemplate } from '../../state/template/editing';
+import { editTemplate, paintDraft } from '../../state/template/editing';
+import { draftCellsChanged } from '../../state/template/slice';
 import type { StrokePhase } from '../../ui/input/use-touches';
 import { Column } from '../../ui/layout/stack';
 import { Hint, Text, TIGHT_TEXT_SCALE } from '../../ui/text';
 import { LoosePiecesButtons, useLoosePieces } from '../shared/loose-pieces';
-import { useAppDispatch } from '../shared/store-hooks';
+import { useAppDispatch, useAppSelector } from '../shared/store-hooks';
 import { TemplateGrid } from '../shared/template-grid';
 import type { TemplateProps } from '../shared/with-template';
 import type { Tool } from './tools';
@@ -22,9 +23,11 @@ interface DrawingSurfaceProps extends TemplateProps {
 export function DrawingSurface({ template, tool, color, onPickColor }: DrawingSurfaceProps): ReactNode {
   const dispatch = useAppDispatch();
   const loose = useLoosePieces(template);
-  // The stroke is local state until the touch ends, so cancelling it never touches the store.
+
   const stroke = useRef<Point[]>([]);
-  const [draft, setDraft] = useState<Cells | null>(null);
+  // Kept in the store, because React renders store updates synchronously and local state a frame later.
+  const draftCells = useAppSelector((state) => state.template.draftCells);
+  useEffect(() => () => void dispatch(draftCellsChanged(null)), [dispatch]);
   const isDrawingTool = tool.name === 'Pencil' || tool.name === 'Eraser';
   const strokeValue = tool.name === 'Eraser' ? EMPTY : color;
 
@@ -32,13 +35,13 @@ export function DrawingSurface({ template, tool, color, onPickColor }: DrawingSu
     if (phase === 'move') {
       const points = lineBetween(stroke.current.at(-1) ?? cell, cell);
       stroke.current.push(...points);
-      setDraft((cells) => paint(cells ?? template.cells, points, strokeValue));
+      dispatch(paintDraft(points, strokeValue));
       return;
     }
     if (phase === 'end')
       dispatch(editTemplate({ kind: 'paint', points: stroke.current, color: strokeValue }));
     stroke.current = [];
-    setDraft(null);
+    dispatch(draftCellsChanged(null));
   }
 
   function onPressCell(cell: Point): void {
@@ -60,7 +63,7 @@ export function DrawingSurface({ template, tool, color, onPickColor }: DrawingSu
   );
   return (
     <TemplateGrid
-      pattern={{ ...template, cells: draft ?? template.cells }}
+      pattern={{ ...template, cells: draftCells ?? template.cells }}
       marks={loose?.marks}
       caption={loose ? <LoosePiecesButtons loose={loose} /> : caption}
       onPressCell={onPressCell}

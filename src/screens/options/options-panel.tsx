@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { choosePalette } from '../../state/workspace/recipe-actions';
 import { selectWorkspacePalette } from '../../state/workspace/selectors';
 import { IconButton } from '../../ui/controls/button';
@@ -22,7 +22,8 @@ export function OptionsPanel({ onClose }: { onClose?: () => void }): ReactNode {
   const [page, setPage] = useState<(typeof TABS)[number] | 'Palettes'>('Basics');
   const selectPalette = (id: string): void => {
     dispatch(choosePalette(id));
-    setPage('Basics');
+    // A transition, so that rendering the tab does not delay the preview.
+    startTransition(() => setPage('Basics'));
   };
   return (
     <Column grow>

@@ -13,7 +13,7 @@ import { changePalette } from '../palettes/actions';
 import type { State, Thunk } from '../root';
 import { rememberMaterial } from '../workspace/recipe-actions';
 import { requireTemplate, selectChart, selectStock } from './selectors';
-import { stepTaken, templateChanged } from './slice';
+import { draftCellsChanged, stepTaken, templateChanged } from './slice';
 
 export function editTemplate(edit: Edit): Thunk {
   return (dispatch, getState) => {
@@ -23,6 +23,13 @@ export function editTemplate(edit: Edit): Thunk {
     dispatch(stepTaken({ kind: 'edit', change: { ...after, handEdited: true } }));
     const hasNewColor = selectChart(getState()).some(({ index }) => !before.symbols[index]);
     if (hasNewColor) dispatch(templateChanged({ symbols: assignSymbols({ ...before, ...after }) }));
+  };
+}
+
+export function paintDraft(points: readonly Point[], value: number): Thunk {
+  return (dispatch, getState) => {
+    const cells = getState().template.draftCells ?? requireTemplate(getState()).cells;
+    dispatch(draftCellsChanged(paint(cells, points, value)));
   };
 }
 

@@ -1,4 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { Cells } from '../../pattern/cells';
 import type { GridState, Template } from '../../pattern/template';
 
 export type StepKind = 'edit' | 'tick';
@@ -11,6 +12,8 @@ interface TemplateState {
   stored: Template | null;
   /** Whether it has been printed or exported for making since it was opened. */
   isExported: boolean;
+  /** The cells with the stroke in progress applied. Never stored or added to the history. */
+  draftCells: Cells | null;
   /** Holds steps of one kind only, so that undoing a tick never changes cells. */
   history: { kind: StepKind; past: GridState[]; future: GridState[] };
 }
@@ -23,6 +26,7 @@ const initialState: TemplateState = {
   file: null,
   stored: null,
   isExported: false,
+  draftCells: null,
   history: { kind: 'edit', past: [], future: [] },
 };
 
@@ -55,6 +59,9 @@ export const templateSlice = createSlice({
       stored: file === null ? null : template,
     }),
     templateClosed: () => initialState,
+    draftCellsChanged(state, { payload }: PayloadAction<Cells | null>) {
+      state.draftCells = payload;
+    },
     templateExported(state) {
       state.isExported = true;
     },
@@ -85,6 +92,7 @@ export const templateSlice = createSlice({
 export const {
   templateOpened,
   templateClosed,
+  draftCellsChanged,
   templateExported,
   templateStored,
   templateChanged,
