@@ -95,9 +95,9 @@ function* findSpriteIn(picture: Bitmap, thumbnail: Level, thumbnailBox: Rect): W
 /** The sprite that `picture` is an enlargement or a screenshot of. `content` is in the pixels of `thumbnail`. */
 export function* findEnlargedSprite(picture: Bitmap, thumbnail: Level, content: Rect): Work<Sprite | null> {
   const sprite = yield* findSpriteIn(picture, thumbnail, content);
-  // The few edges of a tiny picture fit coarser grids by chance, so only a grid that fills it counts.
+  // The few edges of a tiny picture fit coarser grids by chance, so only a grid of its full width counts.
   if (sprite && picture.width <= TINY_PICTURE_WIDTH)
-    return fillsPicture(sprite, picture) && sprite.width >= COLUMNS.min ? sprite : null;
+    return Math.abs(sprite.area.width - picture.width) < 1 && sprite.width >= COLUMNS.min ? sprite : null;
   if (sprite || getLongSide(picture) < MIN_SCREENSHOT_SIDE) return sprite;
   const block = yield* findLargestBlock(thumbnail);
   const share = (block.width * block.height) / (content.width * content.height);

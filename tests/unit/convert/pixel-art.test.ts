@@ -110,3 +110,26 @@ describe('Pixel art in a screenshot', () => {
     expect(convertPixels(screenshot).cells).toEqual(convertPixels(SCENE).cells);
   });
 });
+
+it('keeps a tiny picture with few edges at one cell per pixel', () => {
+  const ring = paintPixels(16, 16, (x, y) => {
+    const distance = Math.max(Math.abs(x - 7.5), Math.abs(y - 7.5));
+    return distance > 1 && distance < 4 ? [0, 0, 0] : [255, 255, 255];
+  });
+  expect(getFacts(ring).grid).toMatchObject({ columns: 16, rows: 16 });
+});
+
+it('frames a screenshot to its sprite, without the text above it', () => {
+  const sprite = generateSprite({ width: 24, height: 24, kind: 'scene', seed: 5 });
+  const screenshot = paintPixels(400, 800, (x, y) => {
+    const [column, row] = [Math.floor((x - 83) / 10), Math.floor((y - 287) / 10)];
+    const isStatusText = y > 8 && y < 100 && (x * x + 3 * y) % 7 < 2;
+    if (y < 110) return isStatusText ? [255, 255, 255] : [0, 0, 0];
+    if (Math.min(column, row) < 0 || Math.max(column, row) >= 24) return [255, 255, 255];
+    const offset = 4 * (row * 24 + column);
+    return [...sprite.data.subarray(offset, offset + 3)];
+  });
+  const { grid } = getFacts(screenshot);
+  expect(grid.height / grid.rows).toBeCloseTo(10, 1);
+  expect(grid.rows).toBeLessThanOrEqual(26);
+});
