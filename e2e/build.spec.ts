@@ -1,5 +1,5 @@
 import type { AppDriver } from './support/app-driver';
-import { BLACK, createImage, encodeImage, WHITE } from './support/files';
+import { BLACK, createImage, encodeImage, TRANSPARENT, WHITE } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createCellLocator, exportRows } from './support/grid';
 import { getCenter } from './support/touch';
@@ -98,4 +98,11 @@ test('a double tap finishes only one step', async ({ app, page }) => {
   await app.touch.tap(center);
   await app.restart();
   await expect(app.getText('24 beads to go')).toBeVisible();
+});
+
+test('Build opens on the first board that has something on it', async ({ app }) => {
+  await app.openPicture(await encodeImage(createImage(31, 8, (x) => (x < 29 ? TRANSPARENT : BLACK))));
+  await app.createTemplate();
+  await app.tapButton('Build');
+  await expect(app.getText('Board 2 of 2')).toBeVisible();
 });

@@ -13,7 +13,7 @@ const LIGHT = {
   onAccent: '#FFFFFF',
   danger: '#B01F28',
   /** Shown in empty cells. Mid-grey, so that they differ from white and black cells. */
-  gridBackground: '#C5CCD3',
+  gridBackground: '#B4BCC5',
   scrim: 'rgba(10,13,16,0.55)',
 };
 

@@ -22,6 +22,8 @@ const GREY_LIGHTNESS_WINDOW = 7;
 const GREY_CHROMA_MARGIN = 3;
 
 const MIN_GREEN_CHROMA = 18;
+/** Teal and mint inks look green at a lower chroma than olive ones do. */
+const MAX_GREEN_A = -10;
 const SKIN_MIN_LIGHTNESS = 30;
 const SKIN_MAX_CHROMA = 50;
 /** Darker colours of the same hue are olive, such as a cat's iris. */
@@ -37,7 +39,9 @@ function isGreenish(lab: Lab): boolean {
 
 /** Greenish hues from 105°, which leaves out khaki and cream. */
 function isGreen(lab: Lab): boolean {
-  return isGreenish(lab) && lab.a < -0.27 * lab.b && chromaOf(lab) > MIN_GREEN_CHROMA;
+  return (
+    isGreenish(lab) && lab.a < -0.27 * lab.b && (chromaOf(lab) > MIN_GREEN_CHROMA || lab.a < MAX_GREEN_A)
+  );
 }
 
 /** Hues from 350° to 86°, which cover skin of every tone and ginger fur. */

@@ -16,7 +16,7 @@ const CELL_PIXELS: Range = { min: 12, max: 48 };
 /** The on-screen cell size whose level of detail the image uses. */
 const CELL_POINTS = 8.5;
 /** Grey, so that white pieces stand out from empty cells. */
-const BACKGROUND: Rgb = { r: 214, g: 219, b: 224 };
+const BACKGROUND: Rgb = { r: 190, g: 197, b: 205 };
 const MARGIN = 32;
 
 /** Returns a memoised renderer of single cells, using the same shader as the screen. */

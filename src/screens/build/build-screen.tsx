@@ -28,8 +28,11 @@ function Builder({ template }: TemplateProps): ReactNode {
 
   useEffect(() => dispatch(keepAwake()), [dispatch]);
   // Building saves the template, so that its progress appears in Saved templates.
-  const save = useEffectEvent(() => isSaved || dispatch(saveTemplate(template.name)));
-  useEffect(() => void save(), []);
+  const saveIfUnsaved = useEffectEvent(() => isSaved || dispatch(saveTemplate(template.name)));
+  useEffect(() => void saveIfUnsaved(), []);
+
+  const skipEmptyBoards = useEffectEvent(() => step ?? build.finishStep());
+  useEffect(() => void skipEmptyBoards(), []);
 
   function tickCell(cell: Point): void {
     const color = template.cells[cell.y][cell.x];
