@@ -25,7 +25,10 @@ function cropLayer(layer: Layer, region: Rect): Layer {
 }
 
 /** The bounds of the content inside the crop, in the oriented picture and in whole sprite pixels. Null if there is none. */
-export function* contentBounds(picture: LoadedPicture, { adjustments, framing }: Recipe): Work<Rect | null> {
+export function* findContentBounds(
+  picture: LoadedPicture,
+  { adjustments, framing }: Recipe,
+): Work<Rect | null> {
   const { facts, levels, sprite } = picture;
   const source = sprite ?? findLevelWithin(levels, MAX_PIXELS);
   const removal = removeBackground(picture, source, source.area, adjustments.background);

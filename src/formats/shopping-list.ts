@@ -1,6 +1,6 @@
 import { toHex } from '../pattern/color';
 import { craftOf, piecesPerPack, type Material } from '../pattern/material';
-import { codeAndName, colorName } from '../pattern/palette';
+import { codeAndName, getColorName } from '../pattern/palette';
 import type { Pattern } from '../pattern/pattern';
 import {
   describeNeed,
@@ -19,7 +19,7 @@ export function writeShoppingCsv({ material }: Pattern, items: readonly Shopping
     ['Code', 'Name', 'Hex', 'Count', 'In stock', 'To buy', ...packHeading],
     ...items.map(({ color, count, inStock, toBuy, packs }) => [
       color.code,
-      colorName(color),
+      getColorName(color),
       toHex(color),
       count,
       inStock ?? '',

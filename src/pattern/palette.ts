@@ -79,12 +79,12 @@ export function usableColors(
 }
 
 /** The name to show beside the code; empty where the maker gives none. */
-export function colorName({ code, name, alias }: PaletteColor): string {
+export function getColorName({ code, name, alias }: PaletteColor): string {
   if (name === code) return '';
   // An alias such as "H76" for the code "76" adds no information.
   return alias && !alias.endsWith(code) ? `${name} (${alias})` : name;
 }
 
 export function codeAndName(color: PaletteColor): string {
-  return `${color.code} ${colorName(color)}`.trim();
+  return `${color.code} ${getColorName(color)}`.trim();
 }

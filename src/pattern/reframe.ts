@@ -72,7 +72,7 @@ export function snapToSpritePixels(recipe: Recipe, { grid }: PictureFacts): Reci
 }
 
 /** Frames all of `subject`. A sprite at one cell per pixel stays so. */
-export function framedOn(recipe: Recipe, facts: PictureFacts, subject: Rect): Recipe {
+export function frameSubject(recipe: Recipe, facts: PictureFacts, subject: Rect): Recipe {
   if (hasSpriteSize(recipe, facts)) return cellPerSpritePixel(recipe, facts.grid, subject);
   const { framing, options } = recipe;
   if (!options.rowsAuto) return fitted({ ...recipe, framing: { ...framing, subject } });
@@ -83,13 +83,13 @@ export function framedOn(recipe: Recipe, facts: PictureFacts, subject: Rect): Re
 export function withPictureReset(recipe: Recipe, facts: PictureFacts): Recipe {
   const { framing, options } = recipe;
   const upright = { ...recipe, adjustments: UNADJUSTED, framing: { ...framing, orientation: UPRIGHT } };
-  if (facts.kind !== 'pixel-art') return framedOn(upright, facts, boundsOf(facts));
+  if (facts.kind !== 'pixel-art') return frameSubject(upright, facts, boundsOf(facts));
 
   const { x, y, width, height } = facts.grid;
   const spriteBounds = { x, y, width, height };
   if (hasSpriteSize(recipe, facts)) return cellPerSpritePixel(upright, facts.grid, spriteBounds);
   const usesSpriteGrid = chosenMethod(options.method, facts) === 'pixel-art';
-  return framedOn(upright, facts, usesSpriteGrid ? spriteBounds : boundsOf(facts));
+  return frameSubject(upright, facts, usesSpriteGrid ? spriteBounds : boundsOf(facts));
 }
 
 function reoriented(

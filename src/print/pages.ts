@@ -1,6 +1,6 @@
 import type { Rect } from '../pattern/geometry';
 import type { Page, Steps } from '../pattern/page';
-import { colorName } from '../pattern/palette';
+import { getColorName } from '../pattern/palette';
 import type { Pattern } from '../pattern/pattern';
 import type { Layout, PrintOptions } from '../pattern/print-options';
 import { assignSymbols, cellLabels } from '../pattern/symbols';
@@ -55,7 +55,7 @@ function* labelsOf({ pattern, options, chart }: Job): Work<string[]> {
 }
 
 function userTexts({ pattern, chart }: Job): { text: string; size: number }[] {
-  const names = [pattern.paletteName, ...chart.flatMap(({ color }) => [color.code, colorName(color)])];
+  const names = [pattern.paletteName, ...chart.flatMap(({ color }) => [color.code, getColorName(color)])];
   return [
     { text: pattern.name, size: TYPE.title.size },
     ...names.map((text) => ({ text, size: TYPE.body.size })),

@@ -1,5 +1,5 @@
 import type { ColorCount } from '../../pattern/chart';
-import { colorName } from '../../pattern/palette';
+import { getColorName } from '../../pattern/palette';
 
 /** How a colour key is set. Its colours run down each block, and then on to the next. */
 export interface KeyShape {
@@ -11,7 +11,7 @@ export interface KeyShape {
 
 /** Some makers give their colours only a code. */
 export function hasNames(chart: readonly ColorCount[]): boolean {
-  return chart.some(({ color }) => colorName(color) !== '');
+  return chart.some(({ color }) => getColorName(color) !== '');
 }
 
 export function keyHeight(colorCount: number, { blocks, rowHeight }: KeyShape): number {

@@ -2,7 +2,7 @@ import type { ColorCount } from '../../pattern/chart';
 import { centerOf, clamp, type Rect } from '../../pattern/geometry';
 import { packsFor } from '../../pattern/material';
 import type { Steps } from '../../pattern/page';
-import { colorName } from '../../pattern/palette';
+import { getColorName } from '../../pattern/palette';
 import { capitalized, withThousands } from '../../pattern/wording';
 import type { Job } from '../job';
 import { BLACK, DARK_GREY, HAIRLINE, RULE, THIN_LINE, WHITE } from '../paper';
@@ -66,7 +66,7 @@ function columnsOf(sheet: Sheet, job: Job, chart: ColorCount[], shape: KeyShape,
     heading: 'Name',
     width: room - codeWidth,
     style: { minSize: SMALLEST_NAME },
-    textOf: ({ color }) => colorName(color),
+    textOf: ({ color }) => getColorName(color),
   };
   return [swatch, { ...code, width: codeWidth }, name, ...figures];
 }

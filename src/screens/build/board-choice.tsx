@@ -7,7 +7,7 @@ import type { Build } from './use-build';
 
 export function BoardChoice({
   template,
-  build: { boards, position, resumeAt },
+  build: { boards, position, resumeBuild },
 }: TemplateProps & { build: Build }): ReactNode {
   const { board } = craftOf(template.material);
   if (!board || boards.length === 1) return <Hint numberOfLines={2}>Tap a cell to tick it off</Hint>;
@@ -16,7 +16,7 @@ export function BoardChoice({
       noun={board[0]}
       index={position.board}
       count={boards.length}
-      onChange={(index) => resumeAt({ board: index })}
+      onChange={(index) => resumeBuild({ board: index })}
     />
   );
 }

@@ -45,14 +45,14 @@ function MainButton({ template, build }: TemplateProps & { build: Build }): Reac
 }
 
 export function StepPanel({ template, build }: TemplateProps & { build: Build }): ReactNode {
-  const { position, steps, step, remainingCount, goTo } = build;
+  const { position, steps, step, remainingCount, setPosition } = build;
   const isWide = useIsWide();
   const { height: windowHeight } = useWindowDimensions();
   // A fixed height prevents the grid from resizing between steps.
   const stepHeight = position.order === 'color' ? COLOR_STEP_HEIGHT : ROW_STEP_HEIGHT_FRACTION * windowHeight;
   const noun = STEP_NAMES[position.order];
   const moveStep = (delta: number): unknown =>
-    steps[position.step + delta] && goTo({ step: position.step + delta });
+    steps[position.step + delta] && setPosition({ step: position.step + delta });
   useShortcuts({ PageUp: () => moveStep(-1), PageDown: () => moveStep(1), d: build.finishStep });
   const Step = position.order === 'color' ? ColorStep : RowStep;
   return (
@@ -62,7 +62,7 @@ export function StepPanel({ template, build }: TemplateProps & { build: Build })
         choices={BUILD_ORDERS}
         getLabel={(order) => `By ${STEP_NAMES[order]}`}
         value={position.order}
-        onChange={(order) => build.resumeAt({ order })}
+        onChange={(order) => build.resumeBuild({ order })}
       />
       <Column grow={isWide} style={!isWide && { height: stepHeight, justifyContent: 'center' }}>
         {step ? (

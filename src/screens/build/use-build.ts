@@ -18,9 +18,9 @@ export interface Build {
   step: Task | undefined;
   totalCount: number;
   remainingCount: number;
-  goTo: (position: Partial<BuildPosition>) => void;
+  setPosition: (position: Partial<BuildPosition>) => void;
   /** Moves to the first unfinished step for the given board and order. */
-  resumeAt: (position: Partial<Omit<BuildPosition, 'step'>>) => void;
+  resumeBuild: (position: Partial<Omit<BuildPosition, 'step'>>) => void;
   /** Ticks all cells of `task`, or unticks them if all are ticked. */
   toggleTask: (task: Task) => void;
   finishStep: () => void;
@@ -48,12 +48,12 @@ export function useBuild(template: Template): Build {
   const stepCells = useMemo((): Point[] => (step ? cellsOfTask(cells, step) : []), [cells, step]);
 
   const isUnfinished = (task: Task): boolean => countLeft(done, cellsOfTask(cells, task)) > 0;
-  const goTo: Build['goTo'] = (change) =>
+  const setPosition: Build['setPosition'] = (change) =>
     void dispatch(templateChanged({ buildPosition: { ...position, ...change } }));
 
-  const resumeAt: Build['resumeAt'] = (change) => {
+  const resumeBuild: Build['resumeBuild'] = (change) => {
     const next = { ...position, ...change };
-    goTo({
+    setPosition({
       ...next,
       step: Math.max(0, getBuildSteps(template, boards[next.board], next.order).findIndex(isUnfinished)),
     });
@@ -62,9 +62,9 @@ export function useBuild(template: Template): Build {
   function finishStep(): void {
     dispatch(setTicks(stepCells, true));
     const nextStep = findNextIndex(steps, position.step, isUnfinished);
-    if (nextStep !== undefined) return goTo({ step: nextStep });
+    if (nextStep !== undefined) return setPosition({ step: nextStep });
     const nextBoard = findNextIndex(boards, board, (area) => isUnfinished({ area, color: null }));
-    if (nextBoard !== undefined) resumeAt({ board: nextBoard });
+    if (nextBoard !== undefined) resumeBuild({ board: nextBoard });
   }
 
   const toggleTask = (task: Task): void => dispatch(setTicks(cellsOfTask(cells, task), isUnfinished(task)));
@@ -75,8 +75,8 @@ export function useBuild(template: Template): Build {
     step,
     totalCount: stepCells.length,
     remainingCount: countLeft(done, stepCells),
-    goTo,
-    resumeAt,
+    setPosition,
+    resumeBuild,
     toggleTask,
     finishStep,
   };

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { totalOf, type ColorCount } from '../../pattern/chart';
 import { craftOf, type Material } from '../../pattern/material';
-import { colorName } from '../../pattern/palette';
+import { getColorName } from '../../pattern/palette';
 import { COLORS, counted, withThousands } from '../../pattern/wording';
 import { selectChart, selectLabels } from '../../state/template/selectors';
 import { Touchable } from '../../ui/controls/touchable';
@@ -24,7 +24,7 @@ function ChartRow({ entry: { color, count }, label }: { entry: ColorCount; label
       <Text variant="strong" style={styles.fixed}>
         {color.code}
       </Text>
-      <Text style={styles.name}>{colorName(color)}</Text>
+      <Text style={styles.name}>{getColorName(color)}</Text>
       <Text variant="strong" style={styles.fixed}>
         {withThousands(count)}
       </Text>

@@ -1,9 +1,9 @@
-import { contentBounds } from '../../convert/content-bounds';
+import { findContentBounds } from '../../convert/content-bounds';
 import type { Material } from '../../pattern/material';
 import type { ConversionOptions } from '../../pattern/options';
 import type { Adjustments, BackgroundRemoval, PictureFacts } from '../../pattern/picture';
 import { withOptions, type Recipe } from '../../pattern/recipe';
-import { framedOn, withPictureReset } from '../../pattern/reframe';
+import { frameSubject, withPictureReset } from '../../pattern/reframe';
 import { materialFor } from '../../pattern/settings';
 import { noticeShown } from '../activity/slice';
 import { createTask, type Task } from '../activity/task';
@@ -90,10 +90,10 @@ export function trimMargins(): Task {
     const before = selectRecipe(getState());
     if (!before || !services.picture) return;
     showBusy('Trimming');
-    const bounds = await run(contentBounds(services.picture, before));
+    const bounds = await run(findContentBounds(services.picture, before));
     const { crop } = before.framing;
     const hasMargins = bounds && (bounds.width < crop.width - 0.5 || bounds.height < crop.height - 0.5);
-    if (hasMargins) dispatch(changeRecipe((recipe, facts) => framedOn(recipe, facts, bounds)));
+    if (hasMargins) dispatch(changeRecipe((recipe, facts) => frameSubject(recipe, facts, bounds)));
     if (selectRecipe(getState()) === before)
       dispatch(noticeShown({ tone: 'info', title: 'There are no empty margins to trim' }));
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { enlargeSprite } from '../../../bench/sprites/enlarge';
 import { generateSprite } from '../../../bench/sprites/generate-sprite';
-import { contentBounds } from '../../../src/convert/content-bounds';
+import { findContentBounds } from '../../../src/convert/content-bounds';
 import { convert } from '../../../src/convert/convert';
 import { loadPicture } from '../../../src/convert/load-picture';
 import { applyAdjustments } from '../../../src/convert/picture/adjust';
@@ -85,11 +85,11 @@ describe.each(METHODS)('orientation in method %s', (method: Method) => {
   });
 });
 
-describe('contentBounds', () => {
+describe('findContentBounds', () => {
   function findBounds(pixels: Pixels, orientation: Orientation = UPRIGHT): Rect | null {
     const picture = finish(loadPicture(pixels));
     const recipe = startingRecipe(picture.facts, FRESH_OPTIONS);
-    return finish(contentBounds(picture, { ...recipe, framing: { ...recipe.framing, orientation } }));
+    return finish(findContentBounds(picture, { ...recipe, framing: { ...recipe.framing, orientation } }));
   }
 
   function paintRectangle(margin: Channels): Pixels {

@@ -7,7 +7,7 @@ import { withOptions, type Recipe } from '../../../src/pattern/recipe';
 import {
   filled,
   fitted,
-  framedOn,
+  frameSubject,
   mirrored,
   nudged,
   rotated,
@@ -67,7 +67,7 @@ describe('zoom and pan', () => {
 describe('trim', () => {
   test('recomputes auto rows for the new subject', () => {
     const subject = { x: 100, y: 50, width: 100, height: 200 };
-    expect(framedOn(INITIAL, PHOTO, subject)).toMatchObject({
+    expect(frameSubject(INITIAL, PHOTO, subject)).toMatchObject({
       framing: { crop: subject },
       options: { rows: 116 },
     });
@@ -75,7 +75,7 @@ describe('trim', () => {
 
   test('keeps a sprite at one cell per pixel', () => {
     const sprite = createSpriteFacts(320, 320, { columns: 32, rows: 32 });
-    const trimmed = framedOn(createRecipe(sprite), sprite, { x: 20, y: 40, width: 120, height: 100 });
+    const trimmed = frameSubject(createRecipe(sprite), sprite, { x: 20, y: 40, width: 120, height: 100 });
     expect(trimmed.options).toMatchObject({ columns: 12, rows: 10 });
   });
 });
