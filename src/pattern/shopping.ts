@@ -14,7 +14,10 @@ export interface ShoppingItem extends ColorCount {
   packs: number;
 }
 
-export function shoppingList(pattern: Pattern, stock: Palette | null): ShoppingItem[] {
+export function shoppingList(
+  pattern: Pick<Pattern, 'cells' | 'colors' | 'material'>,
+  stock: Palette | null,
+): ShoppingItem[] {
   const atHand = stock?.colors.filter((color) => color.enabled) ?? [];
   const quantities = new Map(atHand.map((color) => [color.code, color.quantity]));
   return chartOf(pattern).map((entry) => {
@@ -55,4 +58,8 @@ export function describeShopping(items: readonly ShoppingItem[], material: Mater
 export function describeVariant(material: Material): string | null {
   const { variants } = craftOf(material);
   return variants && material.variant && `${variants.label}: ${VARIANT_NAMES[material.variant]}`;
+}
+
+export function describeShortage(missingCount: number, material: Material): string {
+  return `Your stock is ${counted(missingCount, craftOf(material).piece)} short`;
 }

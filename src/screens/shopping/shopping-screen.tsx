@@ -1,15 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { codeAndName } from '../../pattern/palette';
-import {
-  describeNeed,
-  describeShopping,
-  describeVariant,
-  shoppingList,
-  type ShoppingItem,
-} from '../../pattern/shopping';
+import { describeNeed, describeShopping, describeVariant, type ShoppingItem } from '../../pattern/shopping';
 import { capitalized } from '../../pattern/wording';
 import { shareShoppingCsv, shareShoppingText } from '../../state/output/exports';
-import { selectStock } from '../../state/template/selectors';
+import { selectShoppingItems } from '../../state/template/selectors';
 import { templateChanged } from '../../state/template/slice';
 import { Button } from '../../ui/controls/button';
 import { CheckMark } from '../../ui/controls/toggle';
@@ -30,7 +24,7 @@ function ShoppingList({ template }: TemplateProps): ReactNode {
   const dispatch = useAppDispatch();
   const [sharing, setSharing] = useState(false);
   const { bought, material } = template;
-  const items = shoppingList(template, useAppSelector(selectStock));
+  const items = useAppSelector(selectShoppingItems);
 
   const renderRow = (item: ShoppingItem): ReactNode => {
     const { code } = item.color;

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { sizeOf } from '../../pattern/cells';
 import { chartOf, describeChart } from '../../pattern/chart';
-import { craftOf, describeFinishedSize, type Material } from '../../pattern/material';
-import { counted } from '../../pattern/wording';
+import { describeFinishedSize, type Material } from '../../pattern/material';
+import { describeShortage } from '../../pattern/shopping';
 import { NOTHING_IN_FRAME } from '../../state/template/creating';
 import { selectOptions, selectPicture, selectWorkspacePalette } from '../../state/workspace/selectors';
 import type { Preview } from '../../state/workspace/slice';
@@ -18,8 +18,7 @@ function describePreview(preview: Preview | null, material: Material): { summary
   const { cells, missingPieces } = preview.conversion;
   const chart = chartOf(preview.conversion);
   if (chart.length === 0) return { error: NOTHING_IN_FRAME };
-  const error =
-    missingPieces > 0 ? `Your stock is ${counted(missingPieces, craftOf(material).piece)} short` : undefined;
+  const error = missingPieces > 0 ? describeShortage(missingPieces, material) : undefined;
   return { summary: describeChart(sizeOf(cells), chart, material), error };
 }
 

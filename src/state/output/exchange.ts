@@ -1,13 +1,12 @@
 import { EXCHANGE_FILES, writeExchange } from '../../formats/exchange/write-exchange';
 import { totalOf } from '../../pattern/chart';
 import type { ExchangeFormat } from '../../pattern/crafts';
-import { shoppingList } from '../../pattern/shopping';
 import { withThousands } from '../../pattern/wording';
 import { askQuestion } from '../activity/questions';
 import type { Choice } from '../activity/slice';
 import type { Task } from '../activity/task';
 import type { Thunk } from '../root';
-import { requireTemplate, selectStock } from '../template/selectors';
+import { selectShoppingItems, selectStock } from '../template/selectors';
 import { templateExported } from '../template/slice';
 import { exportTemplate } from './exports';
 
@@ -18,7 +17,7 @@ type PartScope = 'all' | 'missing';
 /** Asks only if stock would change the list, because that stock may be needed for another template. */
 function askForPartScope(): Thunk<Promise<PartScope | null>> {
   return async (dispatch, getState) => {
-    const items = shoppingList(requireTemplate(getState()), selectStock(getState()));
+    const items = selectShoppingItems(getState());
     const totalCount = totalOf(items);
     const missingCount = items.reduce((sum, { toBuy }) => sum + toBuy, 0);
     if (missingCount === totalCount) return 'all';

@@ -4,13 +4,12 @@ import { writeCellsPng } from '../../formats/cells-png';
 import { writeLmi } from '../../formats/lmi/write-lmi';
 import { writeShoppingCsv, writeShoppingText } from '../../formats/shopping-list';
 import type { Style } from '../../pattern/options';
-import { shoppingList } from '../../pattern/shopping';
 import type { Template } from '../../pattern/template';
 import { noticeShown } from '../activity/slice';
 import { createTask, type Task, type TaskContext } from '../activity/task';
 import { shareFile, type FileKind } from '../files';
 import { loadGraphics } from '../graphics';
-import { requireTemplate, selectStock } from '../template/selectors';
+import { requireTemplate, selectShoppingItems } from '../template/selectors';
 
 const PNG: FileKind = { extension: 'png', mimeType: 'image/png' };
 
@@ -56,7 +55,7 @@ export function saveChartImage(): Task {
 
 export function shareShoppingCsv(): Task {
   const write: Writer = (template, { getState }) =>
-    writeShoppingCsv(template, shoppingList(template, selectStock(getState())));
+    writeShoppingCsv(template, selectShoppingItems(getState()));
   return exportTemplate({ extension: 'csv', mimeType: 'text/csv' }, write, ' shopping list');
 }
 
@@ -64,7 +63,7 @@ export function shareShoppingText(): Task {
   return createTask("Couldn't share the list", async ({ dispatch, getState, services }) => {
     const template = requireTemplate(getState());
     const outcome = await services.device.documents.shareText(
-      writeShoppingText(template, shoppingList(template, selectStock(getState())), template.bought),
+      writeShoppingText(template, selectShoppingItems(getState()), template.bought),
     );
     if (outcome === 'copied')
       dispatch(

@@ -1,10 +1,9 @@
 import { EMPTY, filledCells, type Cells, type GridSize } from '../../pattern/cells';
 import { chartOf } from '../../pattern/chart';
-import { craftOf } from '../../pattern/material';
 import { usableColors, type PaletteColor } from '../../pattern/palette';
 import { Refusal } from '../../pattern/refusal';
+import { describeShortage } from '../../pattern/shopping';
 import { newTemplate, type Template } from '../../pattern/template';
-import { counted } from '../../pattern/wording';
 import { noticeShown } from '../activity/slice';
 import { createTask, type Task } from '../activity/task';
 import type { Thunk } from '../root';
@@ -47,7 +46,7 @@ export function createTemplate(): Task<boolean> {
     const { cells, colors, missingPieces } = await run(services.conversion.join());
     if (chartOf({ cells, colors }).length === 0) throw new Refusal(NOTHING_IN_FRAME);
     if (missingPieces > 0) {
-      const title = `Your stock is ${counted(missingPieces, craftOf(recipe.options.material).piece)} short`;
+      const title = describeShortage(missingPieces, recipe.options.material);
       dispatch(noticeShown({ tone: 'info', title, detail: 'The shopping list shows what to buy.' }));
     }
     return dispatch(openNewTemplate(picture.name, cells, colors, { pictureId: picture.id, recipe }));

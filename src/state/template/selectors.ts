@@ -2,6 +2,7 @@ import { chartOf } from '../../pattern/chart';
 import type { Palette } from '../../pattern/palette';
 import { Refusal } from '../../pattern/refusal';
 import { runningCounts } from '../../pattern/running-counts';
+import { shoppingList } from '../../pattern/shopping';
 import { stockFor } from '../../pattern/stock';
 import { cellLabels } from '../../pattern/symbols';
 import type { Template } from '../../pattern/template';
@@ -50,6 +51,17 @@ export const selectLabels = createAppSelector(
 export function selectStock(state: State): Palette | null {
   return stockFor(state.template.current?.paletteId ?? null, selectUserPalettes(state));
 }
+
+export const selectShoppingItems = createAppSelector(
+  [
+    (state) => state.template.current?.cells,
+    (state) => state.template.current?.colors,
+    (state) => state.template.current?.material,
+    selectStock,
+  ],
+  (cells, colors, material, stock) =>
+    cells && colors && material ? shoppingList({ cells, colors, material }, stock) : [],
+);
 
 export function selectHasSteps(state: State, kind: StepKind, direction: 'past' | 'future'): boolean {
   const { history } = state.template;
