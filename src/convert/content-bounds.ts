@@ -31,9 +31,10 @@ export function* findContentBounds(
 ): Work<Rect | null> {
   const { facts, levels, sprite } = picture;
   const source = sprite ?? findLevelWithin(levels, MAX_PIXELS);
-  const removal = removeBackground(picture, source, source.area, adjustments.background);
+  const crop = unorientRect(framing.crop, facts, framing.orientation);
+  const removal = removeBackground(picture, source, crop, adjustments.background);
   const uncropped = yield* stage(0, 0.5, creeping(TYPICAL_YIELD_COUNT, removal));
-  const layer = cropLayer(uncropped, unorientRect(framing.crop, facts, framing.orientation));
+  const layer = cropLayer(uncropped, crop);
   if (layer.words.length === 0) return null;
   const contentBox = yield* stage(0.5, 1, findContentBox(layer));
   if (!contentBox) return null;
