@@ -8,7 +8,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { areaOf, sizeOf } from '../../pattern/cells';
@@ -32,6 +32,11 @@ import {
 
 /** Cells of context kept visible around the outlined area. */
 const REVEAL_MARGIN_CELLS = 1;
+
+const RECOVERY_HINT =
+  Platform.OS === 'web'
+    ? 'Turn on graphics acceleration (WebGL) in your browser, and reload.'
+    : 'Close the app and open it again.';
 
 export interface GridHandle {
   zoomBy(factor: number): void;
@@ -133,7 +138,7 @@ export function GridView({
             <EmptyState
               icon="warning"
               title="The grid can't be shown"
-              message="Turn on graphics acceleration (WebGL) in your browser, and reload. Printing and exporting still work."
+              message={`${RECOVERY_HINT} Printing and exporting still work.`}
             />
           )}
           {typeof graphics === 'object' && size && canMountCanvas(isVisible) && (
