@@ -27,7 +27,7 @@ export interface Pictures {
   /** An address that an image view can show, until the next call. */
   show(pixels: Bitmap): Promise<string>;
   encodePng(pixels: Bitmap): Promise<Uint8Array>;
-  /** Pictures dropped or pasted, where the platform has that. */
+  /** Pictures dropped or pasted in a browser, or picked before Android destroyed the activity. */
   onOffered?(listener: (source: PictureSource) => void): () => void;
   /** Where the platform can deny access to photos. */
   openSystemSettings?(): Promise<void>;
